@@ -1,0 +1,1 @@
+export async function loadSampleRecords(_session: unknown): Promise<void> {}
