@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface PdfViewerProps {
+  /** An ASCII file URI. The file must not be password-protected: that crashes Android's viewer. */
+  uri: string;
+  /** Pages are images to a screen reader on Android, so the view needs a name. */
+  accessibilityLabel: string;
+  /** The viewer fills its parent. `backgroundColor` shows between the pages. */
+  style?: StyleProp<ViewStyle>;
+  /** `pageNumber` starts at 1. */
+  onPageChange?: (pageNumber: number, pageCount: number) => void;
+  onError: () => void;
+}
+
+export type PdfViewerComponent = ComponentType<PdfViewerProps>;
