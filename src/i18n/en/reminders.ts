@@ -1,1 +1,3 @@
-export const remindersStrings = {};
+export const remindersStrings = {
+  channelName: 'Deadline reminders',
+};

@@ -1,0 +1,5 @@
+import type { Widget } from '@/services/widget';
+
+export function createWidget(): Widget {
+  return { publish: async () => {} };
+}
