@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import type { RecordType } from '@/domain/recordTypes';
+
+interface SwipeToDeleteProps {
+  recordType: RecordType;
+  id: string;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ children }: SwipeToDeleteProps) {
+  return children;
+}

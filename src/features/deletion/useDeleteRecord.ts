@@ -1,0 +1,5 @@
+import type { RecordType } from '@/domain/recordTypes';
+
+export function useDeleteRecord(): (recordType: RecordType, id: string) => Promise<boolean> {
+  return async () => false;
+}
