@@ -1,31 +1,23 @@
 import type { SharedFile, ShareSheet } from '@/services/shareSheet';
 
-const modes = ['succeed', 'fail'] as const;
-type Mode = (typeof modes)[number];
+import { createModeControl, type ModeControl } from './modeControl';
 
-export interface FakeShareSheet extends ShareSheet {
+export interface FakeShareSheet extends ShareSheet, ModeControl<'succeed' | 'fail'> {
   readonly sharedFiles: SharedFile[];
-  readonly modes: typeof modes;
-  getMode(): Mode;
-  setMode(mode: Mode): void;
 }
 
 /** Records each shared file. The browser preview passes `onShare` to download it. */
 export function createFakeShareSheet(
   onShare?: (file: SharedFile) => Promise<void>,
 ): FakeShareSheet {
+  const modeControl = createModeControl(['succeed', 'fail']);
   const sharedFiles: SharedFile[] = [];
-  let currentMode: Mode = 'succeed';
 
   return {
+    ...modeControl,
     sharedFiles,
-    modes,
-    getMode: () => currentMode,
-    setMode(mode) {
-      currentMode = mode;
-    },
     async shareFile(file) {
-      if (currentMode === 'fail') throw new Error('The fake share sheet is in mode "fail".');
+      if (modeControl.getMode() === 'fail') throw new Error('The share sheet is in mode "fail".');
       sharedFiles.push(file);
       await onShare?.(file);
     },
