@@ -6,8 +6,10 @@ import {
 } from '@/domain/entitlement';
 import type { Billing, Product, PurchaseOutcome } from '@/services/billing';
 
+import { createModeControl, type ModeControl } from './modeControl';
+
 const MODES = ['succeed', 'cancel', 'slow', 'unreachable', 'refuse', 'pending'] as const;
-export type BillingMode = (typeof MODES)[number];
+type BillingMode = (typeof MODES)[number];
 
 const SLOW_DELAY_MILLISECONDS = 3000;
 
@@ -25,11 +27,8 @@ const OUTCOMES_BY_MODE: Record<BillingMode, PurchaseOutcome> = {
   pending: 'pending',
 };
 
-export interface FakeBilling extends Billing {
-  modes: typeof MODES;
-  getMode(): BillingMode;
-  /** Changing to 'succeed' approves a pending purchase. */
-  setMode(mode: BillingMode): void;
+/** Changing the mode to 'succeed' approves a pending purchase. */
+export interface FakeBilling extends Billing, ModeControl<BillingMode> {
   /** Replaces what the store account owns. `null` ends Pro at the next query. */
   setOwnedProduct(productId: ProductId | null): void;
   getSubscriptionSettingsOpenCount(): number;
@@ -37,19 +36,19 @@ export interface FakeBilling extends Billing {
 
 export function createFakeBilling(): FakeBilling {
   const purchaseListeners = new Set<() => void>();
-  let mode: BillingMode = 'succeed';
+  const { modes, getMode, setMode } = createModeControl(MODES);
   let entitlement: StoreEntitlement = NO_ENTITLEMENT;
   let pendingProductId: ProductId | null = null;
   let subscriptionSettingsOpenCount = 0;
 
   async function simulateLatency(): Promise<void> {
-    if (mode !== 'slow') return;
+    if (getMode() !== 'slow') return;
     await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MILLISECONDS));
   }
 
   async function connectToStore(): Promise<void> {
     await simulateLatency();
-    if (mode === 'unreachable') throw new Error('Store unreachable: mode is "unreachable"');
+    if (getMode() === 'unreachable') throw new Error('Store unreachable: mode is "unreachable"');
   }
 
   async function getEntitlement(): Promise<StoreEntitlement> {
@@ -73,7 +72,7 @@ export function createFakeBilling(): FakeBilling {
     },
     async purchase(productId) {
       await simulateLatency();
-      const outcome = OUTCOMES_BY_MODE[mode];
+      const outcome = OUTCOMES_BY_MODE[getMode()];
       if (outcome === 'purchased') entitlement = addPurchase(entitlement, productId);
       if (outcome === 'pending') pendingProductId = productId;
       return outcome;
@@ -85,10 +84,10 @@ export function createFakeBilling(): FakeBilling {
       purchaseListeners.add(listener);
       return () => purchaseListeners.delete(listener);
     },
-    modes: MODES,
-    getMode: () => mode,
-    setMode(nextMode) {
-      mode = nextMode;
+    modes,
+    getMode,
+    setMode(mode) {
+      setMode(mode);
       if (mode === 'succeed') approvePendingPurchase();
     },
     setOwnedProduct(productId) {
