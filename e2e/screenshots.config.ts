@@ -1,0 +1,7 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from './support/baseConfig';
+
+export default defineConfig(baseConfig, {
+  projects: [{ name: 'screenshots', testDir: 'screens', testMatch: '*.ts' }],
+});
