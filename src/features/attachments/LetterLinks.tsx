@@ -1,0 +1,3 @@
+export function LetterLinks(_props: { requestId: string }) {
+  return null;
+}
