@@ -1,0 +1,44 @@
+import * as z from 'zod';
+
+import {
+  createDateOrderRule,
+  createOptionalEnumSchema,
+  idSchema,
+  longTextSchema,
+  optionalDateSchema,
+  optionalIdSchema,
+  shortTextSchema,
+} from './fieldSchemas';
+import type { RecordMetadata } from './record';
+
+export const CASE_TYPES = ['appeal', 'step_therapy', 'complaint'] as const;
+export type CaseType = (typeof CASE_TYPES)[number];
+
+export const CASE_LEVELS = ['internal_1', 'internal_2', 'external', 'other'] as const;
+export type CaseLevel = (typeof CASE_LEVELS)[number];
+
+export const CASE_OUTCOMES = ['open', 'won', 'lost', 'withdrawn'] as const;
+export type CaseOutcome = (typeof CASE_OUTCOMES)[number];
+
+export const caseSchema = z
+  .object({
+    requestId: idSchema,
+    denialId: optionalIdSchema,
+    type: z.enum(CASE_TYPES),
+    level: createOptionalEnumSchema(CASE_LEVELS),
+    filedOn: optionalDateSchema,
+    deliveryMethod: shortTextSchema,
+    dueOn: optionalDateSchema,
+    outcome: z.enum(CASE_OUTCOMES),
+    decidedOn: optionalDateSchema,
+    stepDrug: shortTextSchema,
+    trialStart: optionalDateSchema,
+    trialEnd: optionalDateSchema,
+    stepResult: longTextSchema,
+    notes: longTextSchema,
+  })
+  .superRefine(createDateOrderRule('trialStart', 'trialEnd'))
+  .superRefine(createDateOrderRule('filedOn', 'decidedOn'));
+
+export type CaseFields = z.output<typeof caseSchema>;
+export type Case = CaseFields & RecordMetadata;

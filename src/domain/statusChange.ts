@@ -1,0 +1,22 @@
+import * as z from 'zod';
+
+import { dateSchema, idSchema, optionalIdSchema } from './fieldSchemas';
+import type { RecordMetadata } from './record';
+import { approvalPeriodShape, checkApprovalPeriod } from './request';
+import { RECORDED_STATUSES } from './requestStatus';
+
+export const statusChangeSchema = z.object({
+  requestId: idSchema,
+  status: z.enum(RECORDED_STATUSES),
+  changedOn: dateSchema,
+  denialId: optionalIdSchema,
+});
+
+export const statusFormSchema = statusChangeSchema
+  .pick({ status: true, changedOn: true })
+  .extend(approvalPeriodShape)
+  .superRefine(checkApprovalPeriod);
+
+export type StatusChangeFields = z.output<typeof statusChangeSchema>;
+export type StatusFormFields = z.output<typeof statusFormSchema>;
+export type StatusChange = StatusChangeFields & RecordMetadata;
