@@ -124,6 +124,11 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      // Assets, and the PDF library, which is evaluated on first use.
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.(png|ttf)$', '^@cantoo/pdf-lib$'] },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

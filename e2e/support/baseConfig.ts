@@ -1,25 +1,13 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+import { findChromium } from '../../dev/node/findChromium';
+
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 export const LARGE_PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_NAMES.flatMap((name) => directories.map((entry) => path.join(entry, name))).find(
-      existsSync,
-    );
-  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set');
-  return executablePath;
-}
 
 /** Derived from the checkout's path, so that two checkouts can run their tests at once. */
 function getDefaultPort() {
