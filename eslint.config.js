@@ -133,7 +133,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'plugins/*.js'],
+    files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

@@ -1,0 +1,34 @@
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+
+import { withAndroidSourceFile } from './withAndroidSourceFile';
+
+const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `    <exclude domain="${domain}" path="." />`)
+  .join('\n');
+
+const DATA_EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUSIONS}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUSIONS}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+/** From Android 12, `allowBackup="false"` stops cloud backup but not device-to-device transfer. */
+const withoutAndroidBackup: ConfigPlugin = (config) => {
+  const configWithRules = withAndroidSourceFile(config, {
+    relativePath: 'main/res/xml/data_extraction_rules.xml',
+    contents: DATA_EXTRACTION_RULES,
+  });
+
+  return withAndroidManifest(configWithRules, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
+    return modConfig;
+  });
+};
+
+export default withoutAndroidBackup;
