@@ -1,0 +1,101 @@
+import type { CaseType } from '@/domain/case';
+import type { DeadlineKind, OpenDeadline } from '@/domain/deadline';
+import type { OwnerType } from '@/domain/record';
+
+import type { Session } from './database';
+
+// Each branch selects the same columns.
+const OPEN_DEADLINES = `
+  SELECT 'decision_due' AS kind, 'request' AS owner_type, id AS owner_id, decision_due_on AS due_on,
+    id AS request_id, treatment_id, NULL AS case_type, 0 AS is_filed
+  FROM requests
+  WHERE deleted_at IS NULL AND decision_due_on IS NOT NULL AND status IN ('submitted', 'pending')
+
+  UNION ALL
+  SELECT 'appeal_deadline', 'denial', denial.id, denial.appeal_deadline,
+    request.id, request.treatment_id, NULL, 0
+  FROM denials denial JOIN requests request ON request.id = denial.request_id
+  WHERE denial.deleted_at IS NULL AND denial.appeal_deadline IS NOT NULL
+    AND denial.appeal_waived_at IS NULL AND request.status <> 'withdrawn'
+    AND NOT EXISTS (
+      SELECT 1 FROM status_changes approval
+      WHERE approval.request_id = request.id AND approval.status = 'approved'
+        AND approval.changed_on >= denial.decided_on)
+    AND NOT EXISTS (
+      SELECT 1 FROM cases appeal
+      WHERE appeal.request_id = request.id AND appeal.deleted_at IS NULL AND appeal.type = 'appeal'
+        AND appeal.outcome <> 'withdrawn' AND appeal.filed_on <= (SELECT today FROM parameters)
+        AND denial.id = coalesce(appeal.denial_id, (
+          SELECT latest.id FROM denials latest
+          WHERE latest.request_id = request.id AND latest.deleted_at IS NULL
+            AND latest.decided_on <= appeal.filed_on
+          ORDER BY latest.decided_on DESC, latest.created_at DESC, latest.id LIMIT 1)))
+
+  UNION ALL
+  SELECT 'case_due', 'case', cases.id, cases.due_on,
+    request.id, request.treatment_id, cases.type, cases.filed_on IS NOT NULL
+  FROM cases JOIN requests request ON request.id = cases.request_id
+  WHERE cases.deleted_at IS NULL AND cases.due_on IS NOT NULL AND cases.outcome = 'open'
+    AND (cases.type = 'complaint' OR request.status <> 'withdrawn')
+
+  UNION ALL
+  SELECT 'follow_up', 'communication', id, follow_up_on, request_id, treatment_id, NULL, 0
+  FROM communications
+  WHERE deleted_at IS NULL AND follow_up_on IS NOT NULL AND follow_up_completed_at IS NULL
+
+  UNION ALL
+  SELECT 'approval_end', 'request', id, approved_until, id, treatment_id, NULL, 0
+  FROM requests request
+  WHERE deleted_at IS NULL AND status IN ('approved', 'partially_approved') AND approved_until >= (SELECT today FROM parameters)
+    AND NOT EXISTS (
+      SELECT 1 FROM requests renewal
+      WHERE renewal.previous_request_id = request.id AND renewal.deleted_at IS NULL
+        AND renewal.status = 'approved')
+`;
+
+type DeadlineRow = [
+  kind: DeadlineKind,
+  ownerType: OwnerType,
+  ownerId: string,
+  dueOn: string,
+  daysLeft: number,
+  requestId: string | null,
+  treatmentId: string,
+  treatmentName: string,
+  patientName: string | null,
+  caseType: CaseType | null,
+  isFiled: number,
+];
+
+export type DeadlineFilter = { requestId: string } | { ownerId: string };
+
+/** Returns the open deadlines, earliest first. */
+export async function listOpenDeadlines(
+  session: Session,
+  filter?: DeadlineFilter,
+): Promise<OpenDeadline[]> {
+  const condition = filter ? `WHERE ${'requestId' in filter ? 'request_id' : 'owner_id'} = ?` : '';
+  const rows = await session.connection.query(
+    `WITH parameters(today) AS (VALUES (?))
+     SELECT deadline.kind, owner_type, owner_id, due_on, CAST(julianday(due_on) - julianday((SELECT today FROM parameters)) AS INTEGER),
+       request_id, treatment_id, treatment.name, treatment.patient_name, case_type, is_filed
+     FROM (${OPEN_DEADLINES}) deadline
+     JOIN treatments treatment ON treatment.id = deadline.treatment_id
+     ${condition}
+     ORDER BY due_on, deadline.kind, owner_id`,
+    [session.today, ...Object.values(filter ?? {})],
+  );
+  return (rows as DeadlineRow[]).map((row) => ({
+    kind: row[0],
+    ownerType: row[1],
+    ownerId: row[2],
+    dueOn: row[3],
+    daysLeft: row[4],
+    requestId: row[5],
+    treatmentId: row[6],
+    treatmentName: row[7],
+    patientName: row[8],
+    caseType: row[9],
+    isFiled: row[10] === 1,
+  }));
+}

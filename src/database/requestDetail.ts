@@ -1,0 +1,43 @@
+import { and, desc, eq, isNull } from 'drizzle-orm';
+
+import type { Session } from './database';
+import { listDenials } from './denials';
+import { findRecord, getRecord } from './records';
+import { getRecordedStatus } from './requestStatus';
+import { cases, requests } from './schema';
+import { listStatusChanges } from './statusChanges';
+
+function listRenewals(session: Session, requestId: string) {
+  return session.orm
+    .select()
+    .from(requests)
+    .where(and(eq(requests.previousRequestId, requestId), isNull(requests.deletedAt)))
+    .orderBy(requests.createdAt);
+}
+
+function listAppeals(session: Session, requestId: string) {
+  return session.orm
+    .select()
+    .from(cases)
+    .where(and(eq(cases.requestId, requestId), eq(cases.type, 'appeal'), isNull(cases.deletedAt)))
+    .orderBy(desc(cases.createdAt));
+}
+
+export async function getRequestDetail(session: Session, id: string) {
+  const request = await getRecord(session, 'request', id);
+  const { treatmentId, previousRequestId } = request;
+  return {
+    request,
+    recordedStatus: await getRecordedStatus(session, request),
+    treatment: await getRecord(session, 'treatment', treatmentId),
+    history: await listStatusChanges(session, id),
+    denials: await listDenials(session, id),
+    appeals: await listAppeals(session, id),
+    previousRequest: previousRequestId
+      ? await findRecord(session, 'request', previousRequestId)
+      : null,
+    renewals: await listRenewals(session, id),
+  };
+}
+
+export type RequestDetail = Awaited<ReturnType<typeof getRequestDetail>>;
