@@ -1,1 +1,18 @@
-export const uiStrings = {};
+export const uiStrings = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  dismiss: 'Dismiss',
+  retry: 'Retry',
+  loading: 'Loading',
+  loadFailedTitle: 'This could not be loaded',
+  loadFailedMessage: 'Nothing was changed or lost. Try again.',
+  clearSearch: 'Clear search',
+  choose: 'Choose',
+  datePlaceholder: 'MM/DD/YYYY',
+  timePlaceholder: '9:30 AM',
+  clearDate: 'Clear date',
+  openCalendar: (label: string) => `Open calendar for ${label}`,
+  openClock: (label: string) => `Open clock for ${label}`,
+};
