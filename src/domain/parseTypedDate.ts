@@ -25,6 +25,7 @@ const DATE_PATTERNS = [
   /^(?<year>\d{4}) (?<month>\d{1,2}) (?<day>\d{1,2})$/,
   /^(?<month>\d{1,2}|[a-z]{3,}) (?<day>\d{1,2}) (?<year>\d{2}|\d{4})$/,
   /^(?<day>\d{1,2}) (?:of )?(?<month>[a-z]{3,}) (?<year>\d{2}|\d{4})$/,
+  /^(?<month>\d{2})(?<day>\d{2})(?<year>\d{4})$/,
 ];
 
 const FIRST_YEAR = 1900;

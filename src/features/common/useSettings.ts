@@ -10,6 +10,7 @@ export function createSettingsQuery(keyValueStore: KeyValueStore) {
   return queryOptions({
     queryKey: [LOCAL_QUERY_KEY, 'settings'],
     queryFn: () => readSettings(keyValueStore),
+    gcTime: Infinity,
   });
 }
 

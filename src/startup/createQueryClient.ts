@@ -1,0 +1,52 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+
+import type { Dependencies } from '@/database/dependencies';
+import { isCorruptionError } from '@/database/errors';
+import { LOCAL_QUERY_KEY } from '@/features/common/localQueryKey';
+import { reconcileReminders } from '@/features/reminders/reconcileReminders';
+import { publishWidgetSnapshot } from '@/features/widget/publishWidgetSnapshot';
+
+/**
+ * The mutation cache is the one place that reacts to a change: after any mutation the screens
+ * reload, and the reminders and the widget are made to match the database.
+ */
+export function createQueryClient(
+  dependencies: Dependencies,
+  onCorruption: (error: Error) => void,
+): QueryClient {
+  const synchronizationQueue = new Mutex();
+
+  function reloadScreens(): void {
+    void queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
+  }
+
+  async function synchronizeSystem(): Promise<void> {
+    // Each runs even if the other fails. The next mutation or foreground repeats both.
+    await Promise.allSettled([
+      reconcileReminders(dependencies),
+      publishWidgetSnapshot(dependencies),
+    ]);
+  }
+
+  function reportCorruption(error: Error): void {
+    if (isCorruptionError(error)) onCorruption(error);
+  }
+
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // `gcTime: 0` keeps a form from opening on the outdated result of an earlier visit.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    queryCache: new QueryCache({ onError: reportCorruption }),
+    mutationCache: new MutationCache({
+      onError: reportCorruption,
+      onSettled() {
+        reloadScreens();
+        void synchronizationQueue.runExclusive(synchronizeSystem);
+      },
+    }),
+  });
+  return queryClient;
+}
