@@ -42,3 +42,18 @@ export const caseSchema = z
 
 export type CaseFields = z.output<typeof caseSchema>;
 export type Case = CaseFields & RecordMetadata;
+
+/** Empties the fields that the form hides for the case's type and outcome. */
+export function clearInapplicableFields(fields: CaseFields): CaseFields {
+  return {
+    ...fields,
+    ...(fields.type !== 'appeal' && { denialId: null }),
+    ...(fields.outcome === 'open' && { decidedOn: null }),
+    ...(fields.type !== 'step_therapy' && {
+      stepDrug: null,
+      trialStart: null,
+      trialEnd: null,
+      stepResult: null,
+    }),
+  };
+}

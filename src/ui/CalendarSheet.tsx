@@ -1,8 +1,7 @@
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
 
+import { fromLocalDate, toLocalDate, type CalendarDate } from '@/domain/calendarDate';
 import { strings } from '@/i18n';
 
 import { Button } from './Button';
@@ -11,10 +10,9 @@ import { Sheet, type SheetProps } from './Sheet';
 import { spacing } from './tokens';
 
 interface Props extends SheetProps {
-  /** `YYYY-MM-DD`. */
-  value: string | null;
-  /** Receives `YYYY-MM-DD`, or `''` when the date is cleared. */
-  onChange: (value: string) => void;
+  value: CalendarDate | null;
+  /** Receives `''` when the date is cleared. */
+  onChange: (value: CalendarDate) => void;
 }
 
 export function CalendarSheet({ value, onChange, ...sheetProps }: Props) {
@@ -23,15 +21,14 @@ export function CalendarSheet({ value, onChange, ...sheetProps }: Props) {
     sheetProps.onClose();
   }
 
-  // Both conversions use local date components, so the day never passes through UTC.
   return (
     <Sheet {...sheetProps} isContentDraggable={false}>
       <View style={styles.calendar}>
         <Calendar
           locale={PICKER_LOCALE}
           mode="single"
-          date={value ? parseISO(value) : undefined}
-          onChange={({ date }) => date && selectValue(lightFormat(date, 'yyyy-MM-dd'))}
+          date={value ? toLocalDate(value) : undefined}
+          onChange={({ date }) => date && selectValue(fromLocalDate(date))}
         />
       </View>
       {value && (

@@ -15,6 +15,8 @@ interface ContentProps extends PropsWithChildren {
   detail?: string | null;
   /** Short text beside the title, such as a date or the current setting. */
   value?: string | null;
+  /** Shown beside the title, or under it when both do not fit. */
+  badge?: ReactNode;
   icon?: IconComponent;
   tone?: Tone;
   leading?: ReactNode;
@@ -79,6 +81,7 @@ function ListRowContent({
   subtitle,
   detail,
   value,
+  badge,
   icon,
   tone,
   leading,
@@ -105,6 +108,7 @@ function ListRowContent({
             {title}
           </Text>
           {value ? <Text variant="caption">{value}</Text> : null}
+          {badge}
         </View>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {detail ? (

@@ -1,11 +1,12 @@
 import Clock from 'lucide-react-native/icons/clock';
 
 import { strings } from '@/i18n';
+import { formatTime } from '@/i18n/formatDate';
 
 import { ClockSheet } from './ClockSheet';
 import { IconButton } from './IconButton';
 import { ParsedTextField, type ParsedFieldProps } from './ParsedTextField';
-import { formatTimeValue, parseTypedTime } from './timeText';
+import { parseTypedTime } from './timeText';
 import { useDisclosure } from './useDisclosure';
 
 const DEFAULT_TIME = '09:00';
@@ -19,7 +20,7 @@ export function TimeField(props: ParsedFieldProps) {
       <ParsedTextField
         {...props}
         parse={parseTypedTime}
-        format={formatTimeValue}
+        format={formatTime}
         placeholder={strings.ui.timePlaceholder}
         trailing={
           <IconButton

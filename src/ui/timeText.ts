@@ -21,9 +21,3 @@ export function parseTypedTime(text: string) {
   if (hours < 1 || hours > 12) return null;
   return toTimeValue((hours % 12) + (period === 'p' ? 12 : 0), minutes);
 }
-
-/** Formats `HH:mm` as 12-hour time. */
-export function formatTimeValue(value: string) {
-  const { hours } = splitTimeValue(value);
-  return `${hours % 12 || 12}${value.slice(2)} ${hours < 12 ? 'AM' : 'PM'}`;
-}

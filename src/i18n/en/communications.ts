@@ -1,1 +1,73 @@
-export const communicationsStrings = {};
+export const communicationsStrings = {
+  sectionTitle: 'Communications',
+  addCommunication: 'Add communication',
+  editCommunication: 'Edit communication',
+  deleteCommunication: 'Delete communication',
+  save: 'Save communication',
+  titles: {
+    phone: (party: string) => `Call with ${party}`,
+    portal: (party: string) => `Portal message with ${party}`,
+    letter: (party: string) => `Letter with ${party}`,
+    in_person: (party: string) => `Visit with ${party}`,
+    fax: (party: string) => `Fax with ${party}`,
+    email: (party: string) => `Email with ${party}`,
+  },
+
+  fields: {
+    treatment: 'Treatment',
+    request: 'Request',
+    noRequest: 'Not about one request',
+    occurredOn: 'Date',
+    occurredTime: 'Time',
+    channel: 'Channel',
+    party: 'Who it was with',
+    partyPlaceholder: 'Insurer, clinic or pharmacy',
+    contactName: 'Who you spoke to',
+    contactRole: 'Their role',
+    contactPhone: 'Their phone number',
+    summary: 'Summary',
+    summaryPlaceholder: 'What was said, and what happens next',
+    reference: 'Reference number',
+  },
+  referenceNeedsPro:
+    'Another reference number needs Pro. This still saves, and the number can go in your note.',
+  seePro: 'See Pro',
+  noTreatment: {
+    title: 'Add a treatment first',
+    message: 'Every call, letter and message is kept with a treatment.',
+    action: 'Add treatment',
+  },
+
+  followUp: {
+    label: 'Follow up',
+    dateField: 'Follow-up date',
+    inThreeDays: '3 days',
+    inOneWeek: '1 week',
+    pickDate: 'Pick date',
+    due: (date: string) => `Follow up ${date}`,
+    done: 'Follow-up done',
+    plannedFor: (date: string) => `It was planned for ${date}.`,
+    markDone: 'Mark follow-up done',
+    reopen: 'Reopen follow-up',
+  },
+
+  detail: {
+    contactTitle: 'Contact',
+    aboutTitle: 'About',
+  },
+
+  call: {
+    title: (insurer: string | null) => `Call ${insurer ?? 'the insurer'}`,
+    dial: 'Dial',
+    dialNumber: (phoneNumber: string) => `Dial ${phoneNumber}`,
+    dialFailed: 'This device could not start the call. Dial the number on a phone.',
+    addPhone: 'Add the insurer’s phone number',
+    numbersTitle: 'They may ask for',
+    lastCallTitle: (date: string) => `Last call · ${date}`,
+    thisCallTitle: 'This call',
+    note: 'Note for this call',
+    reference: 'Call reference',
+    save: 'Save call',
+    saved: 'Call saved',
+  },
+};

@@ -1,1 +1,20 @@
-export const referencesStrings = {};
+export const referencesStrings = {
+  sectionTitle: 'Reference numbers',
+  addReference: 'Add reference number',
+  editReference: 'Edit reference number',
+  deleteReference: 'Delete reference number',
+  save: 'Save number',
+  memberId: 'Member ID',
+  valueField: 'Number',
+  valueHint: 'Exactly as it appears on the letter or was read to you.',
+  labelField: 'What it is for',
+  suggestedLabels: {
+    request: ['Authorization number', 'Claim number', 'Group number'],
+    case: ['Case number', 'Fax confirmation', 'Tracking number'],
+    communication: ['Call reference', 'Confirmation number', 'Ticket number'],
+  },
+  copy: (label: string, value: string) => `Copy ${label} ${value}`,
+  edit: (label: string, value: string) => `Edit ${label} ${value}`,
+  copied: (label: string) => `${label} copied`,
+  copyFailed: 'The number could not be copied. Try again.',
+};

@@ -1,4 +1,6 @@
 export const uiStrings = {
+  add: 'Add',
+  showAll: (count: number) => `Show all ${count}`,
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',

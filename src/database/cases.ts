@@ -1,0 +1,45 @@
+import { and, desc, eq, isNull } from 'drizzle-orm';
+
+import { type Case, type CaseFields, clearInapplicableFields } from '@/domain/case';
+
+import type { Session } from './database';
+import { listDenials } from './denials';
+import { getRecord, insertRecord, updateRecord } from './records';
+import { cases } from './schema';
+
+/** Returns the case that was added last first. */
+export async function listCases(session: Session, requestId: string): Promise<Case[]> {
+  return session.orm
+    .select()
+    .from(cases)
+    .where(and(eq(cases.requestId, requestId), isNull(cases.deletedAt)))
+    .orderBy(desc(cases.createdAt), desc(cases.filedOn));
+}
+
+/** Returns the records around the cases of a request. */
+export async function getCaseContext(session: Session, requestId: string) {
+  const request = await getRecord(session, 'request', requestId);
+  return {
+    request,
+    treatment: await getRecord(session, 'treatment', request.treatmentId),
+    denials: await listDenials(session, requestId),
+    cases: await listCases(session, requestId),
+  };
+}
+
+export type CaseContext = Awaited<ReturnType<typeof getCaseContext>>;
+
+export async function getCaseDetail(session: Session, id: string) {
+  const caseRecord: Case = await getRecord(session, 'case', id);
+  return { caseRecord, ...(await getCaseContext(session, caseRecord.requestId)) };
+}
+
+export type CaseDetail = Awaited<ReturnType<typeof getCaseDetail>>;
+
+export async function createCase(session: Session, fields: CaseFields): Promise<string> {
+  return insertRecord(session, 'case', clearInapplicableFields(fields));
+}
+
+export async function updateCase(session: Session, id: string, fields: CaseFields): Promise<void> {
+  await updateRecord(session, 'case', id, clearInapplicableFields(fields));
+}
