@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import { millisecondsInDay } from 'date-fns/constants';
+import * as z from 'zod';
 
 export const PRODUCT_IDS = ['lifetime', 'monthly'] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 const OFFLINE_DAYS_AFTER_EXPIRY = 7;
 /** The longest month plus the offline allowance, for stores that report no expiry. */
 const OFFLINE_DAYS_AFTER_VERIFICATION = 31 + OFFLINE_DAYS_AFTER_EXPIRY;
@@ -35,8 +35,8 @@ export const NO_ENTITLEMENT: StoreEntitlement = {
 
 function getOfflineLimit({ expiresAt, lastVerifiedAt }: Entitlement): number {
   return expiresAt === null
-    ? Date.parse(lastVerifiedAt) + OFFLINE_DAYS_AFTER_VERIFICATION * MILLISECONDS_PER_DAY
-    : Date.parse(expiresAt) + OFFLINE_DAYS_AFTER_EXPIRY * MILLISECONDS_PER_DAY;
+    ? Date.parse(lastVerifiedAt) + OFFLINE_DAYS_AFTER_VERIFICATION * millisecondsInDay
+    : Date.parse(expiresAt) + OFFLINE_DAYS_AFTER_EXPIRY * millisecondsInDay;
 }
 
 export function getProStatus(entitlement: Entitlement | null, now: Date): ProStatus {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { RecordType } from '@/domain/recordTypes';
+import type { RecordType } from '@/domain/record';
 
 interface SwipeToDeleteProps {
   recordType: RecordType;

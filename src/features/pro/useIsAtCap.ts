@@ -1,5 +1,9 @@
+import { wouldExceedCap } from '@/database/caps';
 import type { Cap } from '@/domain/caps';
+import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 
-export function useIsAtCap(_cap: Cap): boolean {
-  return false;
+export function useIsAtCap(cap: Cap): boolean {
+  return (
+    useDatabaseQuery(['isAtCap', cap], (session) => wouldExceedCap(session, cap)).data ?? false
+  );
 }

@@ -1,3 +1,7 @@
+import { isProStatus } from '@/domain/entitlement';
+
+import { useProStatus } from './useProStatus';
+
 export function useIsPro(): boolean {
-  return false;
+  return isProStatus(useProStatus()?.status ?? 'free');
 }
