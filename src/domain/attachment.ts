@@ -6,7 +6,8 @@ import {
   instantSchema,
   SHORT_TEXT_LIMIT,
 } from './fieldSchemas';
-import { OWNER_TYPES, type RecordMetadata } from './record';
+import { findFileExtension } from './fileType';
+import { type Owner, OWNER_TYPES, type RecordMetadata } from './record';
 
 /** The metadata of an attachment, which is all that an archive holds of it. */
 export const attachmentSchema = z.object({
@@ -32,3 +33,30 @@ export type AttachmentFields = z.output<typeof attachmentSchema> & {
   recognizedText: string | null;
 };
 export type Attachment = AttachmentFields & RecordMetadata;
+
+/** Where a file goes: to a new attachment of the owner, or to `attachmentId`, whose file is missing. */
+export interface AttachmentTarget extends Owner {
+  attachmentId?: string;
+}
+
+export const MAX_DISPLAY_NAME_LENGTH = 200;
+
+const KNOWN_EXTENSION = /\.(pdf|jpe?g|png|heic|heif|webp)$/i;
+
+/** Returns `fileName` without its extension, unless nothing else is left. */
+export function getDisplayName(fileName: string): string {
+  return fileName.replace(KNOWN_EXTENSION, '').trim() || fileName;
+}
+
+/** Returns a file name for `name` whose extension matches `mimeType`, if that is a known type. */
+export function createAttachmentName(name: string, mimeType: string): string {
+  const displayName = getDisplayName(name.replace(/\p{Cc}/gu, ' '))
+    .slice(0, MAX_DISPLAY_NAME_LENGTH)
+    .replace(/\p{Cs}/gu, '');
+  const extension = findFileExtension(mimeType);
+  return extension ? `${displayName}.${extension}` : displayName;
+}
+
+export function isImage({ mimeType }: Pick<Attachment, 'mimeType'>): boolean {
+  return mimeType.startsWith('image/');
+}

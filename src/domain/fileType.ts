@@ -37,3 +37,8 @@ export function detectFileType(bytes: Uint8Array): AttachmentMimeType | null {
   // A header on its own line: a ZIP file that contains a PDF also contains the characters.
   return /(^|^\xef\xbb\xbf|[\r\n])\s*%PDF-\d/.test(head) ? 'application/pdf' : null;
 }
+
+export function findFileExtension(mimeType: string): string | null {
+  const knownType = ATTACHMENT_MIME_TYPES.find((type) => type === mimeType);
+  return knownType ? FILE_EXTENSIONS[knownType] : null;
+}

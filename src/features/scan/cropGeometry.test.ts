@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { FULL_CROP, rotateSize, toPixelRectangle } from '@/domain/imageGeometry';
+import type { PageEdits } from '@/domain/scanPage';
 
 import {
   type CropEdge,
   MIN_CROP_FRACTION,
   moveCropEdges,
-  type PageEdits,
   rotateClockwise,
   translateCrop,
 } from './cropGeometry';

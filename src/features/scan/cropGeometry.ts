@@ -1,4 +1,5 @@
 import { clamp, type Rectangle, type Rotation } from '@/domain/imageGeometry';
+import type { PageEdits } from '@/domain/scanPage';
 
 /** The smallest width or height of a crop, as a fraction of the image. */
 export const MIN_CROP_FRACTION = 0.15;
@@ -38,12 +39,6 @@ export function translateCrop(crop: Rectangle, offset: Offset): Rectangle {
     x: clamp(crop.x + offset.x, 0, 1 - crop.width),
     y: clamp(crop.y + offset.y, 0, 1 - crop.height),
   };
-}
-
-export interface PageEdits {
-  rotation: Rotation;
-  /** In fractions of the rotated image. */
-  crop: Rectangle;
 }
 
 const NEXT_ROTATION: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };

@@ -1,1 +1,73 @@
-export const scanStrings = {};
+export const scanStrings = {
+  title: 'Scan',
+  denialLetterName: 'Denial letter',
+  scanName: (date: string) => `Scan ${date}`,
+  partName: (name: string, partNumber: number, partCount: number) =>
+    `${name} (part ${partNumber} of ${partCount})`,
+  page: (pageNumber: number) => `Page ${pageNumber}`,
+  editFailed: 'That change could not be saved. Your pages are unchanged.',
+  camera: {
+    retakeTitle: (pageNumber: number) => `Retake page ${pageNumber}`,
+    hint: 'Lay the page flat and fit all of it in view.',
+    flash: 'Flash',
+    takePicture: 'Take picture',
+    review: 'Review',
+    captureFailed: 'The picture could not be saved. Try again.',
+    unavailableTitle: 'The camera could not start',
+    unavailableMessage:
+      'Another app may be using it. You can also import a file or choose a photo.',
+  },
+  review: {
+    title: 'Review pages',
+    discard: 'Discard',
+    addPage: 'Add page',
+    crop: 'Crop',
+    rotate: 'Rotate',
+    retake: 'Retake',
+    remove: 'Remove',
+    moveEarlier: 'Move page earlier',
+    moveLater: 'Move page later',
+    save: 'Save as PDF',
+  },
+  crop: {
+    title: (pageNumber: number) => `Crop page ${pageNumber}`,
+    hint: 'Drag the handles to the edges of the page.',
+    reset: 'Reset',
+    apply: 'Apply crop',
+    handles: {
+      topLeft: 'Top left corner',
+      top: 'Top edge',
+      topRight: 'Top right corner',
+      right: 'Right edge',
+      bottomRight: 'Bottom right corner',
+      bottom: 'Bottom edge',
+      bottomLeft: 'Bottom left corner',
+      left: 'Left edge',
+    },
+    trimmed: (percent: number) => `${percent}% trimmed`,
+  },
+  removeQuestion: {
+    title: (pageNumber: number) => `Remove page ${pageNumber}?`,
+    confirm: 'Remove page',
+  },
+  closeQuestion: {
+    title: 'Discard this scan?',
+    message: 'Its pages have not been saved.',
+    confirm: 'Discard scan',
+    cancel: 'Keep scanning',
+  },
+  partsQuestion: {
+    title: 'This scan is over 25 MB',
+    message: (partCount: number) =>
+      `One attachment holds up to 25 MB. Every page can be kept, in order, in ${partCount} PDFs.`,
+    confirm: (partCount: number) => `Save in ${partCount} parts`,
+    cancel: 'Back to pages',
+  },
+  saving: {
+    title: 'Making the PDF',
+    progress: (doneCount: number, pageCount: number) => `${doneCount} of ${pageCount} done`,
+    saved: 'Scan saved',
+    failedTitle: 'The scan was not saved',
+    failed: 'Your pages are still here. Try again.',
+  },
+};
