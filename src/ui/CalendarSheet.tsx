@@ -44,5 +44,5 @@ export function CalendarSheet({ value, onChange, ...sheetProps }: Props) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 420, marginTop: -spacing.lg, marginHorizontal: -spacing.page },
+  calendar: { height: 420, marginTop: -spacing.lg, marginHorizontal: -spacing.md },
 });

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { BottomFade } from './BottomFade';
@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 import { useBottomInset } from './useBottomInset';
 import { TAB_BAR_HEIGHT, useTabBarInset } from './useTabBarInset';
 
+const NARROW_WINDOW_WIDTH = 375;
 const SLIDE_CONFIG = { duration: 200 };
 
 interface Props {
@@ -25,6 +26,7 @@ interface Props {
 export function FloatingTabBar({ tabs, activeIndex, onSelect, addLabel, onAdd }: Props) {
   const colors = useColors();
   const bottomInset = useBottomInset();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const fadeHeight = useTabBarInset();
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
   const activeLayout = tabLayouts[activeIndex];
@@ -33,7 +35,7 @@ export function FloatingTabBar({ tabs, activeIndex, onSelect, addLabel, onAdd }:
   return (
     <>
       <BottomFade height={fadeHeight} />
-      <View style={[styles.container, { bottom: bottomInset }]}>
+      <View style={[styles.container, isNarrow && styles.narrowContainer, { bottom: bottomInset }]}>
         <View
           style={[
             styles.bar,
@@ -61,6 +63,7 @@ export function FloatingTabBar({ tabs, activeIndex, onSelect, addLabel, onAdd }:
                   numberOfLines={1}
                   adjustsFontSizeToFit
                   maxFontSizeMultiplier={1.2}
+                  style={isNarrow && styles.narrowLabel}
                 >
                   {tab.label}
                 </Text>
@@ -99,10 +102,12 @@ const styles = StyleSheet.create({
     right: 0,
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: '3%',
-    paddingHorizontal: '5%',
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
     pointerEvents: 'box-none',
   },
+  narrowContainer: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  narrowLabel: { fontSize: 12 },
   bar: {
     flex: 1,
     maxWidth: 400,
@@ -117,7 +122,6 @@ const styles = StyleSheet.create({
   addButton: {
     width: TAB_BAR_HEIGHT,
     height: TAB_BAR_HEIGHT,
-    marginLeft: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

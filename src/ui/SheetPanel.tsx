@@ -47,11 +47,10 @@ export function SheetPanel({ title, isOpen, onClose, isContentDraggable = true, 
 
   return (
     <View aria-hidden={!isOpen} style={[styles.fill, !isOpen && styles.closing]}>
-      <Animated.View style={[styles.fill, { backgroundColor: colors.scrim }, backdropStyle]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
-      </Animated.View>
+      <Animated.View style={[styles.fill, { backgroundColor: colors.scrim }, backdropStyle]} />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View style={styles.container}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
           <BottomSheet
             ref={sheetRef}
             animatedIndex={animatedIndex}
@@ -104,7 +103,7 @@ function SheetHandle() {
 const styles = StyleSheet.create({
   fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   closing: { pointerEvents: 'none' },
-  container: { flex: 1, pointerEvents: 'box-none' },
+  container: { flex: 1 },
   background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   handle: {
     alignSelf: 'center',

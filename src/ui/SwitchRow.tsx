@@ -1,9 +1,9 @@
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
 import type { IconComponent } from './Icon';
 import { ListRow } from './ListRow';
-import { useColors } from './ThemeProvider';
-import { lightColors, spacing, type Tone } from './tokens';
+import { spacing, type Tone } from './tokens';
 
 interface Props {
   title: string;
@@ -16,8 +16,6 @@ interface Props {
 }
 
 export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: Props) {
-  const colors = useColors();
-
   return (
     <View style={styles.row}>
       {/* The text extends the touch target; assistive technology operates the switch itself. */}
@@ -36,8 +34,6 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: 
           disabled={isDisabled}
           onValueChange={onChange}
           hitSlop={spacing.md}
-          thumbColor={lightColors.surface}
-          trackColor={{ false: colors.textTertiary, true: colors.primary }}
         />
       </View>
     </View>
