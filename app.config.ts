@@ -126,7 +126,7 @@ const config: ExpoConfig = {
       'react-native-android-widget',
       {
         fonts: [
-          `${MANROPE_DIRECTORY}/500Medium/Manrope_500Medium.ttf`,
+          `${MANROPE_DIRECTORY}/400Regular/Manrope_400Regular.ttf`,
           `${MANROPE_DIRECTORY}/700Bold/Manrope_700Bold.ttf`,
         ],
         widgets: [

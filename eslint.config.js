@@ -153,7 +153,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/ui/theme/**', 'src/ui/colors.ts'],
+    files: ['src/ui/tokens.ts'],
     rules: { 'no-restricted-syntax': ['error', ...restrictedSyntax] },
   },
 ]);

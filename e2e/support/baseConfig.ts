@@ -16,7 +16,7 @@ function getDefaultPort() {
 
 const port = Number(process.env.ONRECORD_PORT ?? getDefaultPort());
 
-const buildCommand = 'npx expo export --platform web --no-minify dev';
+const buildCommand = 'npx expo export --platform web dev';
 const serveCommand = `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`;
 
 export const baseConfig = defineConfig({

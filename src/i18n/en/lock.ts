@@ -3,7 +3,7 @@ export const lockStrings = {
   unlockPrompt: 'Unlock your records',
   locked: {
     title: 'Your records are locked',
-    message: 'Use your face, fingerprint or passcode to open them.',
+    message: 'Use your face, fingerprint or passcode.',
     action: 'Unlock',
   },
   promptFailed: {
