@@ -52,7 +52,10 @@ export async function runWithFileCleanup<Result>(
     const isRefusal = error instanceof AttachmentError && error.cause === undefined;
     const isCausedByDisk = !isRefusal && (await isDiskFull(fileStore));
     await removeFiles(fileStore, uncommittedUris);
-    throw isCausedByDisk ? new AttachmentError('disk_full', { cause: error }) : error;
+    if (!isCausedByDisk) throw error;
+    // A library that fails to write does not report the URI of its partial file.
+    await Promise.allSettled([fileStore.clearCache()]);
+    throw new AttachmentError('disk_full', { cause: error });
   } finally {
     await removeFiles(fileStore, temporaryUris);
   }
