@@ -2,13 +2,13 @@ import { deadlinesStrings } from './en/deadlines';
 
 interface TitledDeadline {
   kind: keyof typeof deadlinesStrings.titles;
-  /** The case's filing date. Only a `case_due` deadline has one. */
-  caseFiledOn?: string | null;
+  /** For `case_due`: true once the case is filed. */
+  isFiled?: boolean;
 }
 
 /** Names the kind of deadline and no record, so that notifications and the widget can show it. */
-export function getDeadlineTitle({ kind, caseFiledOn }: TitledDeadline): string {
-  if (kind === 'case_due' && caseFiledOn) return deadlinesStrings.filedCaseTitle;
+export function getDeadlineTitle({ kind, isFiled }: TitledDeadline): string {
+  if (kind === 'case_due' && isFiled) return deadlinesStrings.filedCaseTitle;
   return deadlinesStrings.titles[kind];
 }
 
