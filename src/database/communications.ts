@@ -1,7 +1,9 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 
+import { getCalendarDate, getLatestAllowedDate } from '@/domain/calendarDate';
 import type { Communication, CommunicationFields } from '@/domain/communication';
 import type { ReferenceFields } from '@/domain/reference';
+import { FieldValidationError } from '@/domain/validation';
 
 import { wouldExceedCap } from './caps';
 import type { Session } from './database';
@@ -53,9 +55,15 @@ export async function getCallContext(session: Session, requestId: string) {
 
 export type CallContext = Awaited<ReturnType<typeof getCallContext>>;
 
-/** A communication about a request belongs to the treatment of that request. */
-async function resolveTreatmentId(session: Session, { treatmentId, requestId }: EditableFields) {
-  return requestId ? (await getRecord(session, 'request', requestId)).treatmentId : treatmentId;
+/** Checks the date limit. A communication about a request takes the treatment of that request. */
+async function prepareFields(session: Session, fields: EditableFields): Promise<EditableFields> {
+  const occurredOn = getCalendarDate(fields.occurredAt, session.timeZone);
+  if (occurredOn > getLatestAllowedDate(session.today)) {
+    throw new FieldValidationError('occurredOn', { code: 'date_too_far_ahead' });
+  }
+  if (!fields.requestId) return fields;
+  const { treatmentId } = await getRecord(session, 'request', fields.requestId);
+  return { ...fields, treatmentId };
 }
 
 /** At the reference cap the communication is saved without `reference`. */
@@ -65,8 +73,7 @@ export async function createCommunication(
   reference: Pick<ReferenceFields, 'label' | 'value'> | null = null,
 ): Promise<string> {
   const id = await insertRecord(session, 'communication', {
-    ...fields,
-    treatmentId: await resolveTreatmentId(session, fields),
+    ...(await prepareFields(session, fields)),
     followUpCompletedAt: null,
   });
   if (reference && !(await wouldExceedCap(session, 'reference'))) {
@@ -83,8 +90,7 @@ export async function updateCommunication(
 ): Promise<void> {
   const { followUpOn, followUpCompletedAt } = await getRecord(session, 'communication', id);
   await updateRecord(session, 'communication', id, {
-    ...fields,
-    treatmentId: await resolveTreatmentId(session, fields),
+    ...(await prepareFields(session, fields)),
     followUpCompletedAt: fields.followUpOn === followUpOn ? followUpCompletedAt : null,
   });
 }

@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import type { Action } from './TextLink';
@@ -18,7 +19,9 @@ const SnackbarContext = createContext<((options: SnackbarOptions) => void) | nul
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const [snackbar, setSnackbar] = useState<(SnackbarOptions & { id: number }) | null>(null);
-  const bottomInset = useTabBarInset();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // Clears the tab bar or a screen's footer, which have the same height.
+  const paddingBottom = useTabBarInset() - spacing.md + keyboardHeight;
 
   const showSnackbar = useCallback((options: SnackbarOptions) => {
     // The snackbar is a live region, which only Android announces.
@@ -36,7 +39,7 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
           duration={snackbar.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
           action={snackbar.action && { ...snackbar.action, contentStyle: styles.action }}
           onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
-          wrapperStyle={{ paddingBottom: bottomInset - spacing.md }}
+          wrapperStyle={{ paddingBottom }}
           style={styles.snackbar}
         >
           {snackbar.message}
