@@ -4,14 +4,15 @@ import type {
   Notifications,
 } from '@/services/notifications';
 
-/** `allow` and `refuse` are the answer to the next prompt; `granted` needs no prompt. */
-const modes = ['allow', 'refuse', 'granted', 'failing'] as const;
-type Mode = (typeof modes)[number];
+import { createModeControl, type ModeControl } from './modeControl';
 
-export interface FakeNotifications extends Notifications {
-  modes: typeof modes;
-  getMode(): Mode;
-  setMode(mode: Mode): void;
+/**
+ * `allow` and `refuse` are the answer to the next prompt. `granted` needs no prompt.
+ * `failing` has permission but rejects every `schedule` call.
+ */
+type Mode = 'allow' | 'refuse' | 'granted' | 'failing';
+
+export interface FakeNotifications extends Notifications, ModeControl<Mode> {
   /** Ordered by `fireAt`. */
   getScheduled(): LocalNotification[];
   getOpenSettingsCount(): number;
@@ -20,19 +21,15 @@ export interface FakeNotifications extends Notifications {
 
 export function createFakeNotifications(): FakeNotifications {
   const scheduledById = new Map<string, LocalNotification>();
-  let mode: Mode = 'allow';
+  const modeControl = createModeControl<Mode>(['allow', 'refuse', 'granted', 'failing']);
   let openSettingsCount = 0;
   let pressListener: NotificationPressListener | null = null;
   let pendingPath: string | null = null;
 
-  const isGranted = () => mode === 'granted' || mode === 'failing';
+  const isGranted = () => ['granted', 'failing'].includes(modeControl.getMode());
 
   return {
-    modes,
-    getMode: () => mode,
-    setMode(nextMode) {
-      mode = nextMode;
-    },
+    ...modeControl,
     getScheduled: () =>
       [...scheduledById.values()].sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime()),
     getOpenSettingsCount: () => openSettingsCount,
@@ -43,7 +40,7 @@ export function createFakeNotifications(): FakeNotifications {
 
     hasPermission: async () => isGranted(),
     async requestPermission() {
-      if (mode === 'allow') mode = 'granted';
+      if (modeControl.getMode() === 'allow') modeControl.setMode('granted');
       return isGranted();
     },
     async openSettings() {
@@ -51,7 +48,9 @@ export function createFakeNotifications(): FakeNotifications {
     },
     listScheduledIds: async () => [...scheduledById.keys()],
     async schedule(notification) {
-      if (mode === 'failing') throw new Error(`Cannot schedule notification ${notification.id}`);
+      if (modeControl.getMode() === 'failing') {
+ throw new Error(`Cannot schedule notification ${notification.id}`);
+}
       scheduledById.set(notification.id, notification);
     },
     async cancel(ids) {
