@@ -49,8 +49,8 @@ export function createFakeNotifications(): FakeNotifications {
     listScheduledIds: async () => [...scheduledById.keys()],
     async schedule(notification) {
       if (modeControl.getMode() === 'failing') {
- throw new Error(`Cannot schedule notification ${notification.id}`);
-}
+        throw new Error(`Cannot schedule notification ${notification.id}`);
+      }
       scheduledById.set(notification.id, notification);
     },
     async cancel(ids) {

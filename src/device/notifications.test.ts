@@ -87,7 +87,10 @@ describe('schedule', () => {
         title: 'Appeal deadline',
         body: 'Due in 3 days',
         data: { path: '/request/request-1' },
-        android: expect.objectContaining({ channelId: 'deadlines', pressAction: { id: 'default' } }),
+        android: expect.objectContaining({
+          channelId: 'deadlines',
+          pressAction: { id: 'default' },
+        }),
       }),
       expect.objectContaining({
         type: TriggerType.TIMESTAMP,
@@ -136,7 +139,11 @@ describe('presses', () => {
     await notifeeMock.getInitialNotification.mock.results[0]?.value;
   }
 
-  function emitEvent(source: 'onForegroundEvent' | 'onBackgroundEvent', type: EventType, id: string) {
+  function emitEvent(
+    source: 'onForegroundEvent' | 'onBackgroundEvent',
+    type: EventType,
+    id: string,
+  ) {
     const handler = notifeeMock[source].mock.lastCall?.[0];
     return handler?.({ type, detail: { notification: { id, data: { path: `/request/${id}` } } } });
   }

@@ -1,5 +1,7 @@
 import type { Widget } from '@/services/widget';
 
+import { publishAndroidWidget } from './widgets/androidWidget';
+
 export function createWidget(): Widget {
-  return { publish: async () => {} };
+  return { publish: publishAndroidWidget };
 }

@@ -1,17 +1,20 @@
-export type WidgetTone = 'error' | 'warning' | 'neutral';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { DeadlineTone } from '@/domain/deadlineTone';
+
+export const MAX_WIDGET_ROW_COUNT = 3;
 
 export interface WidgetRow {
   title: string;
   detail: string;
   badge: string;
-  tone: WidgetTone;
+  tone: DeadlineTone;
   url: string;
 }
 
 export interface WidgetCount {
   label: string;
   count: number;
-  tone: WidgetTone;
+  tone: DeadlineTone;
 }
 
 /** Finished text for one day. No field is null, because iOS stores it as a property list. */
@@ -21,8 +24,7 @@ export type WidgetContent =
   | { type: 'message'; title: string; detail: string };
 
 export interface WidgetDay {
-  /** A `YYYY-MM-DD` calendar date. */
-  date: string;
+  date: CalendarDate;
   content: WidgetContent;
 }
 
@@ -36,3 +38,10 @@ export interface Widget {
   /** Replaces the stored snapshot and redraws every widget on the home screen. */
   publish(snapshot: WidgetSnapshot): Promise<void>;
 }
+
+/** Returns the deep link of a route `path`, which starts with a slash. */
+export function getAppUrl(path: string): string {
+  return `onrecord:/${path}`;
+}
+
+export const DEADLINES_URL = getAppUrl('/deadlines');

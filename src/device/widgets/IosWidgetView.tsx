@@ -34,7 +34,12 @@ export interface IosWidgetProps {
 export function IosWidgetView(props: IosWidgetProps, environment: WidgetEnvironment) {
   'widget';
 
-  if (!props.content) return <VStack modifiers={[containerBackground('transparent', 'widget')]}><Spacer /></VStack>;
+  if (!props.content)
+    return (
+      <VStack modifiers={[containerBackground('transparent', 'widget')]}>
+        <Spacer />
+      </VStack>
+    );
 
   const { content, heading, url } = props;
   const palette = props.palettes[environment.colorScheme ?? 'light'];
@@ -59,7 +64,9 @@ export function IosWidgetView(props: IosWidgetProps, environment: WidgetEnvironm
         clipShape('capsule'),
       ]}
     >
-      <Text modifiers={getTextModifiers(12, 'bold', palette.tones[row.tone].text)}>{row.badge}</Text>
+      <Text modifiers={getTextModifiers(12, 'bold', palette.tones[row.tone].text)}>
+        {row.badge}
+      </Text>
     </HStack>
   );
 
@@ -88,7 +95,9 @@ export function IosWidgetView(props: IosWidgetProps, environment: WidgetEnvironm
     <HStack key={item.label}>
       <Text modifiers={getTextModifiers(14, 'bold', palette.title)}>{item.label}</Text>
       <Spacer />
-      <Text modifiers={getTextModifiers(22, 'bold', palette.tones[item.tone].text)}>{item.count}</Text>
+      <Text modifiers={getTextModifiers(22, 'bold', palette.tones[item.tone].text)}>
+        {item.count}
+      </Text>
     </HStack>
   );
 
@@ -109,8 +118,12 @@ export function IosWidgetView(props: IosWidgetProps, environment: WidgetEnvironm
       {content.type === 'counts' && content.counts.map(renderCount)}
       {content.type === 'message' && [
         <Spacer key="spacer" />,
-        <Text key="title" modifiers={getTextModifiers(16, 'bold', palette.title)}>{content.title}</Text>,
-        <Text key="detail" modifiers={getTextModifiers(12, 'regular', palette.detail)}>{content.detail}</Text>,
+        <Text key="title" modifiers={getTextModifiers(16, 'bold', palette.title)}>
+          {content.title}
+        </Text>,
+        <Text key="detail" modifiers={getTextModifiers(12, 'regular', palette.detail)}>
+          {content.detail}
+        </Text>,
       ]}
     </VStack>
   );

@@ -1,0 +1,1 @@
+export { WidgetHelpScreen as default } from '@/features/widget/WidgetHelpScreen';

@@ -1,0 +1,79 @@
+import { useQuery } from '@tanstack/react-query';
+import { Platform } from 'react-native';
+
+import { useDependencies } from '@/features/common/DependenciesContext';
+import { LOCAL_QUERY_KEY } from '@/features/common/localQueryKey';
+import { navigateBack } from '@/features/common/routes';
+import { useSettings, useUpdateSettings } from '@/features/common/useSettings';
+import { strings } from '@/i18n';
+import { ErrorState } from '@/ui/ErrorState';
+import { LoadingState } from '@/ui/LoadingState';
+import { RowGroup } from '@/ui/RowGroup';
+import { Screen } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+import { Section } from '@/ui/Section';
+import { useSnackbar } from '@/ui/SnackbarProvider';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+
+import { buildWidgetContent } from './buildWidgetSnapshot';
+import { loadWidgetInput } from './loadWidgetInput';
+import { WidgetPreview } from './WidgetPreview';
+import { WidgetSteps } from './WidgetSteps';
+
+const { help } = strings.widget;
+const platform = Platform.OS === 'android' ? 'android' : 'ios';
+
+export function WidgetHelpScreen() {
+  return (
+    <Screen header={<ScreenHeader title={help.title} onBack={navigateBack} />}>
+      <WidgetHelp />
+    </Screen>
+  );
+}
+
+function WidgetHelp() {
+  const dependencies = useDependencies();
+  const { widgetShowsTreatmentNames } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const showSnackbar = useSnackbar();
+  const { data, isError, refetch } = useQuery({
+    queryKey: [LOCAL_QUERY_KEY, 'widget'],
+    queryFn: () => loadWidgetInput(dependencies),
+  });
+
+  if (isError) return <ErrorState onRetry={refetch} />;
+  if (!data) return <LoadingState />;
+
+  function setShowsTreatmentNames(isEnabled: boolean) {
+    updateSettings.mutate(
+      { widgetShowsTreatmentNames: isEnabled },
+      { onError: () => showSnackbar({ message: help.saveFailed }) },
+    );
+  }
+
+  return (
+    <>
+      <Section title={help.previewTitle}>
+        <WidgetPreview content={buildWidgetContent(data)} />
+        <Text variant="secondary">
+          {data.isLockEnabled ? help.lockedCaption : help.previewCaption}
+        </Text>
+      </Section>
+      <Section title={help.privacyTitle}>
+        <RowGroup>
+          <SwitchRow
+            title={help.namesTitle}
+            subtitle={data.isLockEnabled ? help.namesLockedSubtitle : undefined}
+            value={widgetShowsTreatmentNames}
+            onChange={setShowsTreatmentNames}
+          />
+        </RowGroup>
+        <Text variant="secondary">{help.namesWarning[platform]}</Text>
+      </Section>
+      <Section title={help.stepsTitle}>
+        <WidgetSteps steps={help.steps[platform]} />
+      </Section>
+    </>
+  );
+}
