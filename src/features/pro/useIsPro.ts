@@ -1,7 +1,7 @@
 import { isProStatus } from '@/domain/entitlement';
 
-import { useProStatus } from './useProStatus';
+import { useProState } from './useProState';
 
 export function useIsPro(): boolean {
-  return isProStatus(useProStatus()?.status ?? 'free');
+  return isProStatus(useProState()?.status ?? 'free');
 }

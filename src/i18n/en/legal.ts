@@ -1,4 +1,4 @@
-export interface LegalDocument {
+interface LegalDocument {
   title: string;
   summary: string;
   sections: { heading: string; body: string }[];

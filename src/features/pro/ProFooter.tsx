@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { strings } from '@/i18n';
+import { Button } from '@/ui/Button';
+import { TextLink } from '@/ui/TextLink';
+import { spacing } from '@/ui/tokens';
+
+import type { Checkout } from './useCheckout';
+import type { Plans } from './usePlans';
+
+interface Props {
+  plans: Plans;
+  checkout: Checkout;
+  /** Replaces the purchase button when there is nothing left to do on the page. */
+  exitAction?: { label: string; onPress: () => void };
+}
+
+function MainButton({ plans, checkout, exitAction }: Props) {
+  if (exitAction) return <Button {...exitAction} />;
+  if (plans.isUnreachable) return <Button label={strings.ui.retry} onPress={plans.retry} />;
+
+  const productId = plans.selectedProduct?.id ?? 'lifetime';
+  return (
+    <Button
+      label={
+        checkout.isPurchasing ? strings.pro.purchasing : strings.pro.products[productId].action
+      }
+      isLoading={checkout.isPurchasing}
+      isDisabled={!plans.selectedProduct || checkout.isRestoring}
+      onPress={() => checkout.purchase(productId)}
+    />
+  );
+}
+
+export function ProFooter(props: Props) {
+  const { terms, privacy } = strings.legal;
+
+  return (
+    <>
+      <MainButton {...props} />
+      <View style={styles.links}>
+        <TextLink label={terms.title} color="textTertiary" onPress={() => router.push('/terms')} />
+        <TextLink
+          label={privacy.title}
+          color="textTertiary"
+          onPress={() => router.push('/privacy')}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xl },
+});
