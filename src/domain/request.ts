@@ -61,3 +61,10 @@ export function getPlanDetails(request: PlanDetails): PlanDetails {
   const { insurer, planType, memberId, insurerPhone } = request;
   return { insurer, planType, memberId, insurerPhone };
 }
+
+export const EMPTY_PLAN_DETAILS: PlanDetails = {
+  insurer: null,
+  planType: null,
+  memberId: null,
+  insurerPhone: null,
+};

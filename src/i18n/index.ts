@@ -12,6 +12,7 @@ import { exportStrings } from './en/export';
 import { labelsStrings } from './en/labels';
 import { legalStrings } from './en/legal';
 import { lockStrings } from './en/lock';
+import { navigationStrings } from './en/navigation';
 import { proStrings } from './en/pro';
 import { referencesStrings } from './en/references';
 import { remindersStrings } from './en/reminders';
@@ -43,6 +44,7 @@ export const strings = {
   labels: labelsStrings,
   legal: legalStrings,
   lock: lockStrings,
+  navigation: navigationStrings,
   pro: proStrings,
   references: referencesStrings,
   reminders: remindersStrings,

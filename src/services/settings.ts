@@ -14,6 +14,8 @@ const settingsSchema = z.object({
   remindersEnabled: z.boolean().catch(false),
   widgetShowsTreatmentNames: z.boolean().catch(false),
   lastBackupAt: z.iso.datetime().nullable().catch(null),
+  /** Opens the Import screen once, after a damaged database was moved aside. */
+  isRestorePending: z.boolean().catch(false),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

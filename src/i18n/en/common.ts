@@ -1,1 +1,37 @@
-export const commonStrings = {};
+export const commonStrings = {
+  add: 'Add',
+  edit: 'Edit',
+  delete: 'Delete',
+  undo: 'Undo',
+  moreActions: 'More actions',
+  notes: 'Notes',
+  details: 'Details',
+  saveFailed: 'This could not be saved. Check that the phone has free space, then try again.',
+  recordGone: 'This could not be saved, because a record it belongs to was deleted.',
+  notFound: {
+    title: 'This record is not here',
+    message: 'It may have been deleted. Deleted records stay in Recently Deleted for 30 days.',
+    action: 'Go to Timeline',
+  },
+  form: {
+    typedTextKept: 'What you typed is still here.',
+    draftRestored: 'Your unsaved changes were restored.',
+    startOver: 'Start over',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you typed here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  countDays: {
+    open: 'Count days',
+    openFor: (field: string) => `Count days for ${field}`,
+    introduction: 'Use the start date and the number of days printed on your letter.',
+    startDate: 'Start date',
+    dayCount: 'Number of days',
+    invalidDayCount: (maximum: number) => `Enter a whole number from 1 to ${maximum}.`,
+    result: (dayCount: number, startDate: string) =>
+      `${dayCount} calendar ${dayCount === 1 ? 'day' : 'days'} after ${startDate}`,
+    confirm: 'Use this date',
+    showReference: 'Show deadline reference',
+  },
+};

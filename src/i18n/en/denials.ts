@@ -1,1 +1,35 @@
-export const denialsStrings = {};
+export const denialsStrings = {
+  title: 'Denial',
+  partialTitle: 'Partial denial',
+  add: 'Add denial',
+  edit: 'Edit denial',
+  save: 'Save denial',
+  delete: 'Delete denial',
+  more: 'More',
+  menu: 'More denial actions',
+  attach: 'Attach the letter',
+  noWording: "The insurer's words have not been added yet.",
+  appealBy: (date: string) => `Appeal deadline ${date}`,
+  waive: "I'm not appealing",
+  waiveDescription: 'Closes the appeal deadline. You can reverse this.',
+  waived: 'Not appealing',
+  reopen: 'Reopen the appeal deadline',
+  revertStatus: {
+    title: 'Undo the status change too?',
+    message: (status: string) =>
+      `This denial set the request's status. It can go back to ${status}.`,
+    confirm: 'Undo the change',
+    cancel: 'Keep the status',
+  },
+  fields: {
+    reason: 'Reason',
+    originalWording: "The insurer's exact words",
+    originalWordingPlaceholder: 'Leave empty if the letter has not come yet',
+    paste: 'Paste',
+    decidedOn: 'Decision date',
+    appealDeadline: 'Appeal deadline',
+    isPartial: 'Part of it was approved',
+    isEarlier: 'This is an earlier denial',
+    isEarlierHint: 'The request keeps its current status.',
+  },
+};

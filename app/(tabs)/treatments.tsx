@@ -1,0 +1,1 @@
+export { TreatmentListScreen as default } from '@/features/treatments/TreatmentListScreen';

@@ -1,0 +1,35 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { RefObject } from 'react';
+
+import { strings } from '@/i18n';
+import { useConfirm } from '@/ui/ConfirmProvider';
+
+interface Options {
+  hasChanges: boolean;
+  /** While true, the screen closes without a question. */
+  isFinishedRef: RefObject<boolean>;
+  onDiscard: () => Promise<unknown>;
+}
+
+/** Asks before a screen with changes closes, by button, gesture or Android's back button. */
+export function useDiscardPrompt({ hasChanges, isFinishedRef, onDiscard }: Options): void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (!isFinishedRef.current) {
+      const isConfirmed = await confirm({
+        title: strings.common.form.discardTitle,
+        message: strings.common.form.discardMessage,
+        confirmLabel: strings.common.form.discard,
+        cancelLabel: strings.common.form.keepEditing,
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      // A draft that cannot be removed must not keep the user on the screen.
+      await Promise.allSettled([onDiscard()]);
+    }
+    navigation.dispatch(data.action);
+  });
+}

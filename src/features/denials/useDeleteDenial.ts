@@ -1,0 +1,28 @@
+import type { RequestDetail } from '@/database/requestDetail';
+import { undoLastStatusChange } from '@/database/requestStatus';
+import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
+import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
+import { strings } from '@/i18n';
+import { useConfirm } from '@/ui/ConfirmProvider';
+
+/** Deleting the denial that set the request's status offers to undo that change. */
+export function useDeleteDenial({ request, history }: RequestDetail) {
+  const deleteRecord = useDeleteRecord();
+  const confirm = useConfirm();
+  const undoStatus = useDatabaseMutation((session) => undoLastStatusChange(session, request.id));
+
+  return async function deleteDenial(denialId: string): Promise<void> {
+    const isDeleted = await deleteRecord('denial', denialId);
+    const previousStatus = history.at(-2)?.status;
+    if (!isDeleted || !previousStatus || history.at(-1)?.denialId !== denialId) return;
+
+    const text = strings.denials.revertStatus;
+    const isConfirmed = await confirm({
+      title: text.title,
+      message: text.message(strings.labels.requestStatus[previousStatus]),
+      confirmLabel: text.confirm,
+      cancelLabel: text.cancel,
+    });
+    if (isConfirmed) undoStatus.mutate();
+  };
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+
+import { updateRequest } from '@/database/requests';
+import { requestFormSchema } from '@/domain/request';
+import { RecordForm } from '@/features/common/form/RecordForm';
+import { QueryScreen } from '@/features/common/QueryScreen';
+import { navigateBack } from '@/features/common/routes';
+import { strings } from '@/i18n';
+
+import { RequestFields } from './RequestFields';
+import { useEditableRequest } from './useEditableRequest';
+
+export function EditRequestScreen({ id }: { id: string }) {
+  return (
+    <QueryScreen query={useEditableRequest(id)} title={strings.requests.edit}>
+      {({ request, treatments }) => (
+        <RecordForm
+          title={strings.requests.edit}
+          submitLabel={strings.requests.save}
+          draftKey={`request:${id}`}
+          ownerId={id}
+          schema={requestFormSchema}
+          initialValues={request}
+          save={(session, fields) => updateRequest(session, id, fields)}
+          onSaved={(_result, { status }) =>
+            status === 'denied' && request.status !== 'denied'
+              ? router.replace(`/denial/new?requestId=${id}`)
+              : navigateBack()
+          }
+        >
+          <RequestFields treatments={treatments} savedStatus={request.status} />
+        </RecordForm>
+      )}
+    </QueryScreen>
+  );
+}

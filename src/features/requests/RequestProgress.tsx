@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { RequestDetail } from '@/database/requestDetail';
+import { useToday } from '@/features/common/useToday';
+import { strings } from '@/i18n';
+import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/ThemeProvider';
+import { radius, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/Touchable';
+
+import { listProgressSteps, type ProgressStep } from './listProgressSteps';
+
+/** Opens Change status, which has the whole history. */
+export function RequestProgress({ detail }: { detail: RequestDetail }) {
+  const steps = listProgressSteps(detail, useToday());
+  return (
+    <Touchable
+      accessibilityHint={strings.requests.progress.hint}
+      onPress={() => router.push(`/request/${detail.request.id}/status`)}
+      style={styles.steps}
+    >
+      {steps.map((step, index) => (
+        <Step key={index} step={step} isLast={index === steps.length - 1} />
+      ))}
+    </Touchable>
+  );
+}
+
+function Step({
+  step: { label, caption, marker },
+  isLast,
+}: {
+  step: ProgressStep;
+  isLast: boolean;
+}) {
+  const colors = useColors();
+  const markerStyle =
+    marker === 'upcoming'
+      ? { borderColor: colors.textTertiary }
+      : { borderColor: colors[marker], backgroundColor: colors[marker] };
+  return (
+    <View style={styles.step}>
+      <View style={styles.track}>
+        <View style={[styles.marker, markerStyle]} />
+        {!isLast && <View style={[styles.line, { backgroundColor: colors.textTertiary }]} />}
+      </View>
+      <Text variant="label" color="textPrimary" style={styles.text}>
+        {label}
+      </Text>
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  step: { flexGrow: 1, minWidth: '25%' },
+  track: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
+  marker: { width: 12, height: 12, borderWidth: 2, borderRadius: radius.full },
+  line: { flex: 1, height: 2, marginHorizontal: spacing.xs, opacity: 0.4 },
+  text: { paddingRight: spacing.xs },
+});

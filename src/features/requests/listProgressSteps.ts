@@ -1,0 +1,103 @@
+import type { RequestDetail } from '@/database/requestDetail';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { RecordedStatus } from '@/domain/requestStatus';
+import { strings } from '@/i18n';
+import { formatShortDate } from '@/i18n/formatDate';
+
+const MAXIMUM_STEP_COUNT = 4;
+
+export interface ProgressStep {
+  label: string;
+  caption: string;
+  /** `upcoming` has not happened yet. */
+  marker: 'primary' | 'success' | 'error' | 'tertiary' | 'upcoming';
+}
+
+interface PastStep extends Omit<ProgressStep, 'caption'> {
+  date: CalendarDate;
+}
+
+const MARKERS: Partial<Record<RecordedStatus, ProgressStep['marker']>> = {
+  approved: 'success',
+  partially_approved: 'success',
+  denied: 'error',
+};
+
+const text = strings.requests.progress;
+const statusLabels = { ...strings.labels.requestStatus, partially_approved: text.partlyApproved };
+
+function listPastSteps({ request, history, appeals }: RequestDetail): PastStep[] {
+  const steps: PastStep[] = history
+    .filter(({ status }) => status !== 'draft' || history.length === 1)
+    .map(({ status, changedOn }) => ({
+      label: statusLabels[status],
+      date: changedOn,
+      marker: MARKERS[status] ?? 'primary',
+    }));
+
+  const isSubmissionRecorded = history.some(({ status }) => status === 'submitted');
+  if (request.submittedOn && request.status !== 'draft' && !isSubmissionRecorded) {
+    steps.unshift({ label: statusLabels.submitted, date: request.submittedOn, marker: 'primary' });
+  }
+
+  const filingDates = appeals.flatMap(({ filedOn, outcome }) =>
+    filedOn && outcome !== 'withdrawn' ? filedOn : [],
+  );
+  for (const date of filingDates.sort()) {
+    // On the same day, an appeal follows a denial and precedes the approval that it won.
+    const index = steps.findLastIndex((step) =>
+      step.marker === 'success' ? step.date < date : step.date <= date,
+    );
+    steps.splice(index + 1, 0, { label: text.appeal, date, marker: 'tertiary' });
+  }
+  return steps;
+}
+
+function listUpcomingSteps(
+  { request, denials }: RequestDetail,
+  lastStep: PastStep | undefined,
+  today: CalendarDate,
+): ProgressStep[] {
+  const createStep = (label: string, caption: string): ProgressStep => ({
+    label,
+    caption,
+    marker: 'upcoming',
+  });
+  const { status, decisionDueOn, approvedUntil } = request;
+  const decisionCaption = decisionDueOn
+    ? text.due(formatShortDate(decisionDueOn, today))
+    : text.notYet;
+  const endCaption = approvedUntil && formatShortDate(approvedUntil, today);
+
+  switch (status) {
+    case 'draft':
+      return [
+        createStep(statusLabels.submitted, text.notYet),
+        createStep(text.decision, text.notYet),
+      ];
+    case 'submitted':
+    case 'pending':
+      return [createStep(text.decision, decisionCaption)];
+    case 'denied':
+      if (lastStep?.marker === 'tertiary' || denials[0]?.appealWaivedAt) return [];
+      return [createStep(text.appeal, text.notFiled)];
+    case 'approved':
+    case 'partially_approved':
+      return endCaption ? [createStep(text.approvalEnd, endCaption)] : [];
+    case 'expired':
+      return endCaption
+        ? [{ label: text.approvalEnded, caption: endCaption, marker: 'primary' }]
+        : [];
+    case 'withdrawn':
+      return [];
+  }
+}
+
+/** Returns the latest steps of a request, followed by the step that comes next. */
+export function listProgressSteps(detail: RequestDetail, today: CalendarDate): ProgressStep[] {
+  const pastSteps = listPastSteps(detail);
+  return [
+    ...pastSteps.map(({ date, ...step }) => ({ ...step, caption: formatShortDate(date, today) })),
+    ...listUpcomingSteps(detail, pastSteps.at(-1), today),
+  ].slice(-MAXIMUM_STEP_COUNT);
+}

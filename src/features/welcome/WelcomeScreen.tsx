@@ -1,0 +1,70 @@
+import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet, View } from 'react-native';
+
+import { useUpdateSettings } from '@/features/common/useSettings';
+import { strings } from '@/i18n';
+import { Button } from '@/ui/Button';
+import { FieldError } from '@/ui/FieldError';
+import { HeroScreen } from '@/ui/HeroScreen';
+import { HeroTitle } from '@/ui/HeroTitle';
+import { ListRow } from '@/ui/ListRow';
+import { PaperIllustration } from '@/ui/PaperIllustration';
+import { RowGroup } from '@/ui/RowGroup';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+export function WelcomeScreen() {
+  const updateSettings = useUpdateSettings();
+  const text = strings.welcome;
+
+  return (
+    <HeroScreen
+      hero={
+        <View style={styles.hero}>
+          <Text variant="bodyStrong" color="primary">
+            {text.appName}
+          </Text>
+          <View style={styles.illustration}>
+            <PaperIllustration width={280} />
+          </View>
+          <HeroTitle title={text.headline} />
+        </View>
+      }
+      footer={
+        <>
+          {updateSettings.isError && <FieldError message={strings.common.saveFailed} />}
+          <Button
+            label={text.start}
+            onPress={() => updateSettings.mutate({ onboardingDone: true })}
+          />
+        </>
+      }
+    >
+      <View style={styles.cards}>
+        <RowGroup>
+          <ListRow
+            icon={ShieldCheck}
+            tone="primary"
+            title={text.privacyTitle}
+            subtitle={text.privacyMessage}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            icon={Info}
+            tone="warning"
+            title={text.disclaimerTitle}
+            subtitle={text.disclaimerMessage}
+          />
+        </RowGroup>
+      </View>
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingTop: spacing.md, gap: 36 },
+  illustration: { alignItems: 'center' },
+  cards: { gap: 10 },
+});
