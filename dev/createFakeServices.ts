@@ -40,7 +40,7 @@ export function createFakeServices() {
     pdfPrinter: createFakePdfPrinter(fileStore),
     PdfViewer: FakePdfViewer,
     screenPrivacy: createFakeScreenPrivacy(),
-    shareSheet: createFakeShareSheet(fileStore),
+    shareSheet: createFakeShareSheet(),
     systemLinks: createFakeSystemLinks(),
     textRecognizer: createFakeTextRecognizer(),
     widget: createFakeWidget(),

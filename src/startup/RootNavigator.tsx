@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSettings, useUpdateSettings } from '@/features/common/useSettings';
+import { useInactiveReminderNotice } from '@/features/reminders/useInactiveReminderNotice';
 import { useNotificationNavigation } from '@/features/reminders/useNotificationNavigation';
 import { useColors } from '@/ui/ThemeProvider';
 
@@ -21,6 +22,7 @@ export function RootNavigator() {
   const isMotionReduced = useReducedMotion();
   const { onboardingDone } = useSettings();
   useNotificationNavigation();
+  useInactiveReminderNotice();
   usePendingRestore();
 
   // No screen is a native modal, which would be drawn above the lock.

@@ -1,5 +1,4 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { Mutex } from 'async-mutex';
 
 import type { Dependencies } from '@/database/dependencies';
 import { isCorruptionError } from '@/database/errors';
@@ -15,20 +14,6 @@ export function createQueryClient(
   dependencies: Dependencies,
   onCorruption: (error: Error) => void,
 ): QueryClient {
-  const synchronizationQueue = new Mutex();
-
-  function reloadScreens(): void {
-    void queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
-  }
-
-  async function synchronizeSystem(): Promise<void> {
-    // Each runs even if the other fails. The next mutation or foreground repeats both.
-    await Promise.allSettled([
-      reconcileReminders(dependencies),
-      publishWidgetSnapshot(dependencies),
-    ]);
-  }
-
   function reportCorruption(error: Error): void {
     if (isCorruptionError(error)) onCorruption(error);
   }
@@ -43,8 +28,12 @@ export function createQueryClient(
     mutationCache: new MutationCache({
       onError: reportCorruption,
       onSettled() {
-        reloadScreens();
-        void synchronizationQueue.runExclusive(synchronizeSystem);
+        // Each runs even if the other fails. The next mutation or foreground repeats both.
+        void Promise.allSettled([
+          reconcileReminders(dependencies),
+          publishWidgetSnapshot(dependencies),
+        ]);
+        void queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY] });
       },
     }),
   });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import { getCalendarDate } from '@/domain/calendarDate';
 import type { AuthorizationRequest } from '@/domain/request';
@@ -22,12 +22,18 @@ function describeKeyDate(request: AuthorizationRequest, timeZone: string): strin
   return strings.requests.addedOn(formatDate(getCalendarDate(createdAt, timeZone)));
 }
 
-export function RequestRow({ request }: { request: AuthorizationRequest }) {
+interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  request: AuthorizationRequest;
+}
+
+export function RequestRow({ request, accessibilityActions, onAccessibilityAction }: Props) {
   const { clock } = useServices();
   return (
     <ListRow
       title={request.insurer ?? strings.requests.untitled}
       subtitle={describeKeyDate(request, clock.getTimeZone())}
+      accessibilityActions={accessibilityActions}
+      onAccessibilityAction={onAccessibilityAction}
       onPress={() => router.push(`/request/${request.id}`)}
     >
       <View style={styles.badge}>
