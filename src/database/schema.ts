@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { type AnySQLiteColumn, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { CASE_LEVELS, CASE_OUTCOMES, CASE_TYPES } from '@/domain/case';
@@ -42,7 +42,11 @@ export const treatments = sqliteTable(
     notes: text('notes'),
     ...searchColumn,
   },
-  (table) => [createDeletionIndex('treatments', table.deletionBatchId)],
+  (table) => [
+    index('treatments_timeline').on(table.createdAt),
+    index('treatments_patient').on(table.patientName),
+    createDeletionIndex('treatments', table.deletionBatchId),
+  ],
 );
 
 export const requests = sqliteTable(
@@ -69,6 +73,7 @@ export const requests = sqliteTable(
   },
   (table) => [
     index('requests_treatment').on(table.treatmentId),
+    index('requests_timeline').on(table.submittedOn, table.createdAt),
     index('requests_previous_request').on(table.previousRequestId),
     index('requests_status').on(table.status, table.approvedUntil),
     createDeletionIndex('requests', table.deletionBatchId),
@@ -92,6 +97,7 @@ export const denials = sqliteTable(
   },
   (table) => [
     index('denials_request').on(table.requestId, table.decidedOn),
+    index('denials_timeline').on(table.decidedOn, table.createdAt),
     createDeletionIndex('denials', table.deletionBatchId),
   ],
 );
@@ -109,6 +115,7 @@ export const statusChanges = sqliteTable(
   },
   (table) => [
     index('status_changes_request').on(table.requestId, table.createdAt),
+    index('status_changes_timeline').on(table.changedOn, table.createdAt),
     index('status_changes_denial').on(table.denialId),
   ],
 );
@@ -138,6 +145,8 @@ export const cases = sqliteTable(
   (table) => [
     index('cases_request').on(table.requestId),
     index('cases_denial').on(table.denialId),
+    index('cases_timeline').on(table.filedOn, table.createdAt),
+    index('cases_decision_timeline').on(table.decidedOn, table.createdAt),
     createDeletionIndex('cases', table.deletionBatchId),
   ],
 );
@@ -164,6 +173,10 @@ export const communications = sqliteTable(
   (table) => [
     index('communications_treatment').on(table.treatmentId, table.occurredAt),
     index('communications_request').on(table.requestId, table.occurredAt),
+    index('communications_timeline').on(table.occurredAt),
+    index('communications_open_follow_up')
+      .on(table.followUpOn)
+      .where(sql`${table.followUpOn} IS NOT NULL AND ${table.followUpCompletedAt} IS NULL`),
     createDeletionIndex('communications', table.deletionBatchId),
   ],
 );

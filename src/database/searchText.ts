@@ -1,7 +1,7 @@
 import type { RecordType } from '@/domain/record';
 import { normalizeIdentifier, normalizeSearchText } from '@/domain/searchText';
 
-const SEARCHED_FIELDS: Record<RecordType, readonly string[]> = {
+export const SEARCHED_FIELDS: Record<RecordType, readonly string[]> = {
   treatment: ['name', 'patientName', 'prescriber', 'notes'],
   request: ['insurer', 'memberId', 'notes'],
   denial: ['originalWording'],

@@ -46,6 +46,8 @@ CREATE TABLE `cases` (
 --> statement-breakpoint
 CREATE INDEX `cases_request` ON `cases` (`request_id`);--> statement-breakpoint
 CREATE INDEX `cases_denial` ON `cases` (`denial_id`);--> statement-breakpoint
+CREATE INDEX `cases_timeline` ON `cases` (`filed_on`,`created_at`);--> statement-breakpoint
+CREATE INDEX `cases_decision_timeline` ON `cases` (`decided_on`,`created_at`);--> statement-breakpoint
 CREATE INDEX `cases_deletion_batch` ON `cases` (`deletion_batch_id`) WHERE "cases"."deletion_batch_id" is not null;--> statement-breakpoint
 CREATE TABLE `communications` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -71,6 +73,8 @@ CREATE TABLE `communications` (
 --> statement-breakpoint
 CREATE INDEX `communications_treatment` ON `communications` (`treatment_id`,`occurred_at`);--> statement-breakpoint
 CREATE INDEX `communications_request` ON `communications` (`request_id`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `communications_timeline` ON `communications` (`occurred_at`);--> statement-breakpoint
+CREATE INDEX `communications_open_follow_up` ON `communications` (`follow_up_on`) WHERE "communications"."follow_up_on" IS NOT NULL AND "communications"."follow_up_completed_at" IS NULL;--> statement-breakpoint
 CREATE INDEX `communications_deletion_batch` ON `communications` (`deletion_batch_id`) WHERE "communications"."deletion_batch_id" is not null;--> statement-breakpoint
 CREATE TABLE `denials` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -90,6 +94,7 @@ CREATE TABLE `denials` (
 );
 --> statement-breakpoint
 CREATE INDEX `denials_request` ON `denials` (`request_id`,`decided_on`);--> statement-breakpoint
+CREATE INDEX `denials_timeline` ON `denials` (`decided_on`,`created_at`);--> statement-breakpoint
 CREATE INDEX `denials_deletion_batch` ON `denials` (`deletion_batch_id`) WHERE "denials"."deletion_batch_id" is not null;--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`key` text PRIMARY KEY NOT NULL,
@@ -153,6 +158,7 @@ CREATE TABLE `requests` (
 );
 --> statement-breakpoint
 CREATE INDEX `requests_treatment` ON `requests` (`treatment_id`);--> statement-breakpoint
+CREATE INDEX `requests_timeline` ON `requests` (`submitted_on`,`created_at`);--> statement-breakpoint
 CREATE INDEX `requests_previous_request` ON `requests` (`previous_request_id`);--> statement-breakpoint
 CREATE INDEX `requests_status` ON `requests` (`status`,`approved_until`);--> statement-breakpoint
 CREATE INDEX `requests_deletion_batch` ON `requests` (`deletion_batch_id`) WHERE "requests"."deletion_batch_id" is not null;--> statement-breakpoint
@@ -169,6 +175,7 @@ CREATE TABLE `status_changes` (
 );
 --> statement-breakpoint
 CREATE INDEX `status_changes_request` ON `status_changes` (`request_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `status_changes_timeline` ON `status_changes` (`changed_on`,`created_at`);--> statement-breakpoint
 CREATE INDEX `status_changes_denial` ON `status_changes` (`denial_id`);--> statement-breakpoint
 CREATE TABLE `treatments` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -184,4 +191,6 @@ CREATE TABLE `treatments` (
 	`search_text` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `treatments_timeline` ON `treatments` (`created_at`);--> statement-breakpoint
+CREATE INDEX `treatments_patient` ON `treatments` (`patient_name`);--> statement-breakpoint
 CREATE INDEX `treatments_deletion_batch` ON `treatments` (`deletion_batch_id`) WHERE "treatments"."deletion_batch_id" is not null;
