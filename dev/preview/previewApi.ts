@@ -5,6 +5,7 @@ export const LAUNCH_OPTIONS_KEY = 'onrecord.preview.launchOptions';
 /** The data and conditions for the next launch. Applying them first erases all stored data. */
 export interface LaunchOptions {
   hasSampleRecords?: boolean;
+  hasLongContentRecords?: boolean;
   /** A JSON archive to import. */
   archive?: object;
   isPro?: boolean;

@@ -38,7 +38,7 @@ function buildFontFace(variant: string) {
 
 function buildHtml({ source, scale = 1, background = 'transparent' }: Asset) {
   return `<style>
-      ${buildFontFace('500Medium')}
+      ${buildFontFace('400Regular')}
       ${buildFontFace('700Bold')}
       body { margin: 0; overflow: hidden; background: ${background}; }
       svg { display: block; scale: ${scale}; }

@@ -19,7 +19,8 @@ export const test = baseTest.extend<Fixtures>({
     async ({ context }, use) => {
       const errors: string[] = [];
       context.on('console', (message) => {
-        if (message.type() === 'error') errors.push(`Console error at ${message.location().url}: ${message.text()}`);
+        if (message.type() === 'error')
+          errors.push(`Console error at ${message.location().url}: ${message.text()}`);
       });
       context.on('weberror', (event) => errors.push(`Uncaught error: ${event.error().stack}`));
       context.on('request', (request) => {
