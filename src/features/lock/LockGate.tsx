@@ -14,7 +14,7 @@ import { PrivacyCover } from './PrivacyCover';
 export function LockGate({
   isNewDatabase,
   children,
-}: PropsWithChildren<{ isNewDatabase: boolean }>) {
+}: PropsWithChildren<{ isNewDatabase?: boolean }>) {
   const services = useServices();
   const colors = useColors();
   const [lockStore] = useState(() => createLockStore(services));
