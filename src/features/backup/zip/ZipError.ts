@@ -1,11 +1,14 @@
+import { TransferError } from '@/features/archive/TransferError';
+import { strings } from '@/i18n';
+
 export type ZipErrorCode = 'damaged' | 'unsupported' | 'entry_too_large';
 
-export class ZipError extends Error {
+/** `message` is the user text for `code`, and `cause` is the technical `detail`. */
+export class ZipError extends TransferError {
   constructor(
     readonly code: ZipErrorCode,
-    message: string,
+    detail: string,
   ) {
-    super(message);
-    this.name = 'ZipError';
+    super(strings.backup.errors[code], { cause: detail });
   }
 }

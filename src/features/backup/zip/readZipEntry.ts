@@ -53,11 +53,11 @@ export async function readZipEntry(
   }
 }
 
-export async function readZipEntryText(
+export async function readZipEntryBytes(
   source: ByteSource,
   entry: ZipEntry,
   maxSize: number,
-): Promise<string> {
+): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   await readZipEntry(source, entry, maxSize, (chunk) => void chunks.push(chunk));
 
@@ -67,7 +67,7 @@ export async function readZipEntryText(
     bytes.set(chunk, offset);
     offset += chunk.length;
   }
-  return new TextDecoder().decode(bytes);
+  return bytes;
 }
 
 function assertReadable(entry: ZipEntry, maxSize: number) {

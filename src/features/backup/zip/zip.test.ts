@@ -1,9 +1,9 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { CHUNK_SIZE, createMemorySource } from './byteSource';
 import { createZipWriter } from './createZipWriter';
 import { listZipEntries } from './listZipEntries';
-import { readZipEntryText } from './readZipEntry';
+import { readZipEntryBytes } from './readZipEntry';
 import { createView } from './zipRecords';
 
 const MAX_SIZE = 4 * CHUNK_SIZE;
@@ -22,7 +22,7 @@ async function readZip(bytes: Uint8Array): Promise<Record<string, string>> {
   const source = createMemorySource(bytes);
   const entries: Record<string, string> = {};
   for (const entry of await listZipEntries(source)) {
-    entries[entry.name] = await readZipEntryText(source, entry, MAX_SIZE);
+    entries[entry.name] = strFromU8(await readZipEntryBytes(source, entry, MAX_SIZE));
   }
   return entries;
 }

@@ -1,0 +1,73 @@
+import type { ArchiveRecord } from '@/domain/archive';
+import { type CalendarDate, getCalendarDate, getNextInstant } from '@/domain/calendarDate';
+import { isApprovalStatus, type RecordedStatus } from '@/domain/requestStatus';
+
+type Request = ArchiveRecord<'requests'>;
+type Denial = ArchiveRecord<'denials'>;
+type StatusChange = ArchiveRecord<'statusChanges'>;
+
+/** Derived, not random, so that two phones that import one file get the same status change. */
+function deriveChangeId(requestId: string, changeIndex: number): string {
+  const prefix = (~parseInt(requestId.slice(0, 8), 16) - changeIndex) >>> 0;
+  return prefix.toString(16).padStart(8, '0') + requestId.slice(8);
+}
+
+function findLatest<Item>(items: readonly Item[], getKey: (item: Item) => string) {
+  return items.reduce<Item | undefined>(
+    (latest, item) => (latest && getKey(latest) > getKey(item) ? latest : item),
+    undefined,
+  );
+}
+
+function findChangeDate(request: Request, lastDenial?: Denial): CalendarDate | null | undefined {
+  switch (request.status) {
+    case 'submitted':
+    case 'pending':
+      return request.submittedOn;
+    case 'denied':
+      return lastDenial?.decidedOn;
+    case 'approved':
+    case 'partially_approved':
+    case 'expired':
+      return findLatest([request.approvedFrom, lastDenial?.decidedOn], (date) => date ?? '');
+    case 'draft':
+    case 'withdrawn':
+      return null;
+  }
+}
+
+/**
+ * Returns the status change that brings `history` to the status of `request`, for a file that has
+ * no history of it. Returns null if `history` already ends in that status.
+ */
+export function inferStatusChange(
+  request: Request,
+  denials: readonly Denial[],
+  history: readonly StatusChange[],
+  timeZone: string,
+): StatusChange | null {
+  const status: RecordedStatus = request.status === 'expired' ? 'approved' : request.status;
+  const lastChange = findLatest(history, ({ createdAt }) => createdAt);
+  if (lastChange?.status === status) return null;
+  if (lastChange && request.status === 'expired' && isApprovalStatus(lastChange.status)) {
+    return null;
+  }
+
+  const lastDenial = findLatest(denials, ({ decidedOn }) => decidedOn);
+  const fallbackInstant = status === 'draft' ? request.createdAt : request.updatedAt;
+  const changedOn =
+    findChangeDate(request, lastDenial) ?? getCalendarDate(fallbackInstant, timeZone);
+  const createdAt = lastChange
+    ? getNextInstant(lastChange.createdAt, request.updatedAt)
+    : request.updatedAt;
+
+  return {
+    id: deriveChangeId(request.id, history.length),
+    requestId: request.id,
+    status,
+    changedOn,
+    denialId: status === 'denied' ? (lastDenial?.id ?? null) : null,
+    createdAt,
+    updatedAt: createdAt,
+  };
+}

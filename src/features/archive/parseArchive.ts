@@ -1,0 +1,135 @@
+import type * as z from 'zod';
+
+import {
+  ARCHIVE_VERSION,
+  type ArchiveRecord,
+  type Collection,
+  COLLECTION_SCHEMAS,
+  COLLECTIONS,
+  mapCollections,
+} from '@/domain/archive';
+import type { CalendarDate, Instant } from '@/domain/calendarDate';
+import { assertDatesWithinLimit, idSchema, optionalInstantSchema } from '@/domain/fieldSchemas';
+import { FieldValidationError } from '@/domain/validation';
+import { strings } from '@/i18n';
+import { getProblemMessage } from '@/i18n/getIssueMessage';
+
+import { addDeadlineKinds } from './addDeadlineKinds';
+import {
+  type IncomingRecord,
+  isJsonObject,
+  type JsonObject,
+  type ParsedArchive,
+  type RecordSource,
+} from './incomingRecord';
+import { createProgressCounter, type TaskOptions } from './progress';
+import { createFieldError, describeRecord, parseRecord, quoteValue } from './recordErrors';
+import { TransferError } from './TransferError';
+
+const PROGRESS_INTERVAL = 200;
+const { errors, hints } = strings.archive;
+
+const metadataShape = {
+  id: idSchema,
+  createdAt: optionalInstantSchema,
+  updatedAt: optionalInstantSchema,
+};
+const elementSchemas = mapCollections((collection) => {
+  const schema: z.ZodObject = COLLECTION_SCHEMAS[collection];
+  return schema.safeExtend(metadataShape);
+});
+
+/** Checks everything that does not depend on the database. Throws `TransferError`. */
+export async function parseArchive(
+  text: string,
+  { now, today }: { now: Instant; today: CalendarDate },
+  options: TaskOptions = {},
+): Promise<ParsedArchive> {
+  const document = parseDocument(text);
+  const exportedAt = parseExportedAt(document);
+  const sources = COLLECTIONS.flatMap((collection) => listSources(document, collection));
+  addDeadlineKinds(sources);
+
+  const advanceProgress = createProgressCounter(sources.length, options);
+  const collections = mapCollections((): IncomingRecord[] => []);
+  const deletedElements: RecordSource[] = [];
+  const sourcesById = new Map<string, RecordSource>();
+
+  for (const [index, source] of sources.entries()) {
+    if (index % PROGRESS_INTERVAL === 0) await advanceProgress(PROGRESS_INTERVAL);
+    if (source.json.deletedAt) {
+      deletedElements.push(source);
+      continue;
+    }
+    const record = parseElement(source, exportedAt ?? now);
+    checkDateLimit(source, record, today);
+    const duplicate = sourcesById.get(record.id);
+    if (duplicate) {
+      throw new TransferError(
+        errors.duplicateId(describeRecord(source), describeRecord(duplicate)),
+      );
+    }
+    sourcesById.set(record.id, source);
+    collections[source.collection].push({ ...source, record });
+  }
+  return { exportedAt, collections: collections as ParsedArchive['collections'], deletedElements };
+}
+
+function parseJson(text: string): unknown {
+  if (text === '') throw new TransferError(errors.empty);
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new TransferError(text.startsWith('{') ? errors.damagedJson : errors.notAnArchive);
+  }
+}
+
+function parseDocument(text: string): JsonObject {
+  const document = parseJson(text.trimStart());
+  if (!isJsonObject(document)) throw new TransferError(errors.notAnArchive);
+
+  const version = document.schemaVersion;
+  if (version !== undefined && version !== ARCHIVE_VERSION) {
+    throw new TransferError(errors.unknownVersion(quoteValue(version), ARCHIVE_VERSION));
+  }
+  if (!COLLECTIONS.some((collection) => collection in document)) {
+    throw new TransferError(errors.notAnArchive);
+  }
+  if (version === undefined) throw new TransferError(errors.missingVersion);
+  return document;
+}
+
+function parseExportedAt({ exportedAt }: JsonObject): Instant | null {
+  const result = optionalInstantSchema.safeParse(exportedAt);
+  if (result.success) return result.data;
+  throw new TransferError(
+    errors.wrongValue(errors.archive, 'exportedAt', quoteValue(exportedAt), hints.instant),
+  );
+}
+
+function listSources(document: JsonObject, collection: Collection): RecordSource[] {
+  const elements = document[collection] ?? [];
+  if (!Array.isArray(elements)) throw new TransferError(errors.notAList(collection));
+
+  return elements.map((json: unknown, index) => {
+    if (isJsonObject(json)) return { collection, index, json };
+    throw new TransferError(errors.notARecord(describeRecord({ collection, index, json: {} })));
+  });
+}
+
+function checkDateLimit(source: RecordSource, record: ArchiveRecord, today: CalendarDate): void {
+  try {
+    assertDatesWithinLimit(record, today);
+  } catch (error) {
+    if (!(error instanceof FieldValidationError)) throw error;
+    throw createFieldError(source, error.field, getProblemMessage(error.problem));
+  }
+}
+
+/** A record without timestamps is known to have had its values when the file was exported. */
+function parseElement(source: RecordSource, exportedAt: Instant): ArchiveRecord {
+  const record = parseRecord(elementSchemas[source.collection], source.json, source);
+  record.updatedAt ??= exportedAt;
+  record.createdAt ??= record.addedAt ?? record.updatedAt;
+  return record as unknown as ArchiveRecord;
+}
