@@ -1,6 +1,7 @@
 import {
   and,
   asc,
+  desc,
   eq,
   getTableColumns,
   inArray,
@@ -40,23 +41,21 @@ function listSummaries(session: Session, condition: SQL | undefined): Promise<At
     .select(summaryColumns)
     .from(attachments)
     .where(and(condition, isNull(attachments.deletedAt)))
-    .orderBy(asc(attachments.addedAt), asc(attachments.fileName), asc(attachments.id));
+    .orderBy(desc(attachments.addedAt), asc(attachments.fileName), asc(attachments.id));
 }
 
 export function listAttachments(session: Session, ownerId: string) {
   return listSummaries(session, eq(attachments.ownerId, ownerId));
 }
 
-/** Lists the attachments of a request and of its denials. */
+/** Lists the attachments of a request and of its denials, except those whose file is missing. */
 export function listRequestLetters(session: Session, requestId: string) {
   const denialIds = session.orm
     .select({ id: denials.id })
     .from(denials)
     .where(eq(denials.requestId, requestId));
-  return listSummaries(
-    session,
-    or(eq(attachments.ownerId, requestId), inArray(attachments.ownerId, denialIds)),
-  );
+  const hasOwner = or(eq(attachments.ownerId, requestId), inArray(attachments.ownerId, denialIds));
+  return listSummaries(session, and(hasOwner, isNotNull(attachments.localPath)));
 }
 
 export async function findAttachment(

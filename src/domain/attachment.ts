@@ -7,7 +7,7 @@ import {
   SHORT_TEXT_LIMIT,
 } from './fieldSchemas';
 import { findFileExtension } from './fileType';
-import { type Owner, OWNER_TYPES, type RecordMetadata } from './record';
+import { OWNER_TYPES, type RecordMetadata } from './record';
 
 /** The metadata of an attachment, which is all that an archive holds of it. */
 export const attachmentSchema = z.object({
@@ -35,9 +35,10 @@ export type AttachmentFields = z.output<typeof attachmentSchema> & {
 export type Attachment = AttachmentFields & RecordMetadata;
 
 /** Where a file goes: to a new attachment of the owner, or to `attachmentId`, whose file is missing. */
-export interface AttachmentTarget extends Owner {
-  attachmentId?: string;
-}
+export const attachmentTargetSchema = attachmentSchema
+  .pick({ ownerType: true, ownerId: true })
+  .extend({ attachmentId: idSchema.optional() });
+export type AttachmentTarget = z.output<typeof attachmentTargetSchema>;
 
 export const MAX_DISPLAY_NAME_LENGTH = 200;
 

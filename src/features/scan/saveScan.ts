@@ -117,6 +117,8 @@ export function saveScan(
   return runWithFileCleanup(fileStore, async (cleanup) => {
     const pages = await database.read((session) => listScanPages(session, target));
 
+    if (pages.length === 0) return false;
+
     const printedPages: PrintedPage[] = [];
     for (const { imagePath, imageSize } of pages) {
       const pdfUri = cleanup.always(

@@ -2,8 +2,7 @@ const countPages = (count: number) => (count === 1 ? '1 page' : `${count} pages`
 
 export const attachmentsStrings = {
   sectionTitle: 'Attachments',
-  add: 'Add',
-  attach: 'Attach a letter or file',
+  add: 'Add attachment',
   attaching: 'Attaching the file',
   attached: 'File attached',
   loadFailed: 'The attachments could not be loaded.',
@@ -16,7 +15,7 @@ export const attachmentsStrings = {
   megabytes: (amount: string) => `${amount} MB`,
   unsavedScan: 'Unsaved scan',
   unsavedScanDetail: (pageCount: number) => `${countPages(pageCount)} · Tap to continue`,
-  lettersLabel: 'Letters on this request',
+  allLetters: (count: number) => `All ${count} files`,
   openLetter: (name: string) => `Open ${name}`,
   sheet: {
     title: 'Attach',

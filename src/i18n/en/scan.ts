@@ -9,7 +9,9 @@ export const scanStrings = {
   camera: {
     retakeTitle: (pageNumber: number) => `Retake page ${pageNumber}`,
     hint: 'Lay the page flat and fit all of it in view.',
-    flash: 'Flash',
+    scannedCount: (count: number) => (count === 1 ? '1 page scanned' : `${count} pages scanned`),
+    turnFlashOn: 'Turn flash on',
+    turnFlashOff: 'Turn flash off',
     takePicture: 'Take picture',
     review: 'Review',
     captureFailed: 'The picture could not be saved. Try again.',
@@ -19,14 +21,14 @@ export const scanStrings = {
   },
   review: {
     title: 'Review pages',
-    discard: 'Discard',
     addPage: 'Add page',
     crop: 'Crop',
     rotate: 'Rotate',
     retake: 'Retake',
     remove: 'Remove',
-    moveEarlier: 'Move page earlier',
-    moveLater: 'Move page later',
+    reorder: 'Move',
+    reorderTitle: (pageNumber: number) => `Move page ${pageNumber}`,
+    position: (pageNumber: number) => `Position ${pageNumber}`,
     save: 'Save as PDF',
   },
   crop: {
@@ -65,7 +67,7 @@ export const scanStrings = {
   },
   saving: {
     title: 'Making the PDF',
-    progress: (doneCount: number, pageCount: number) => `${doneCount} of ${pageCount} done`,
+    finishing: 'Finishing',
     saved: 'Scan saved',
     failedTitle: 'The scan was not saved',
     failed: 'Your pages are still here. Try again.',

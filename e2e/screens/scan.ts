@@ -1,0 +1,47 @@
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from '../support/AppDriver';
+import { clickButton, dragCropHandle, SCAN_PATH, scanPages } from '../support/attachmentSteps';
+import { defineScreens } from '../support/defineScreens';
+import { expect } from '../support/test';
+
+async function openReview(app: AppDriver, page: Page, pageCount: number) {
+  await app.open(SCAN_PATH, { hasSampleRecords: true });
+  await scanPages(page, pageCount);
+  await clickButton(page, 'Review');
+  await expect(page.getByText('Review pages')).toBeVisible();
+}
+
+defineScreens('scan', {
+  'camera-empty': async ({ app, page }) => {
+    await app.open(SCAN_PATH, { hasSampleRecords: true });
+    await expect(page.getByRole('button', { name: 'Take picture' })).toBeEnabled();
+  },
+  'camera-with-pages': async ({ app, page }) => {
+    await app.open(SCAN_PATH, { hasSampleRecords: true });
+    await clickButton(page, 'Turn flash on');
+    await scanPages(page, 2);
+  },
+  'camera-denied': async ({ app, page }) => {
+    await app.open(SCAN_PATH, { hasSampleRecords: true, modes: { camera: 'denied' } });
+    await expect(page.getByText('Camera access is off')).toBeVisible();
+  },
+  'camera-unavailable': async ({ app, page }) => {
+    await app.open(SCAN_PATH, { hasSampleRecords: true, modes: { camera: 'unavailable' } });
+    await expect(page.getByText('The camera could not start')).toBeVisible();
+  },
+  review: ({ app, page }) => openReview(app, page, 3),
+  'review-long': ({ app, page }) => openReview(app, page, 9),
+  'review-save-failed': async ({ app, page }) => {
+    await openReview(app, page, 2);
+    await app.setMode('fileStore', 'full');
+    await clickButton(page, 'Save as PDF');
+    await expect(page.getByText('The scan was not saved')).toBeVisible();
+  },
+  crop: async ({ app, page }) => {
+    await openReview(app, page, 1);
+    await clickButton(page, 'Crop');
+    await dragCropHandle(page, 'Top left corner', { x: 27, y: 41 });
+    await dragCropHandle(page, 'Bottom right corner', { x: -27, y: -41 });
+  },
+});
