@@ -12,4 +12,30 @@ export const deadlinesStrings = {
   overdue: (dayCount: number) => `Overdue ${formatDayCount(dayCount)}`,
   dueToday: 'Due today',
   daysLeft: (dayCount: number) => `${formatDayCount(dayCount)} left`,
+
+  title: 'Deadlines',
+  openCount: (count: number) => `${count} open`,
+  groups: { error: 'Overdue', warning: 'This week', neutral: 'Later' },
+  reminders: 'Reminders',
+  reference: {
+    title: 'Deadline reference',
+    subtitle: 'Common time limits for each kind of plan',
+  },
+  empty: {
+    title: 'Nothing is due',
+    message: 'Decision dates, appeal deadlines, follow-ups and approval end dates appear here.',
+  },
+  loadFailed: 'Deadlines could not be loaded.',
+  openCase: 'View case',
+  openCommunication: 'View note',
+
+  upcoming: {
+    title: 'Upcoming deadlines',
+    seeAll: 'See all',
+    seeAllLabel: 'See all deadlines',
+    none: (dayCount: number) => `Nothing is due in the next ${dayCount} days.`,
+    overdueCount: (count: number) => `${count} overdue`,
+    overdueTitle: 'Overdue deadlines',
+    oldest: (date: string) => `Oldest was due ${date}`,
+  },
 };

@@ -14,11 +14,9 @@ export const timelineStrings = {
     searchMessage: 'No record has all of these words. Try fewer words, or part of a number.',
     filteredSearchMessage: 'No record within these filters has all of these words.',
     filterMessage: 'No events match these filters.',
-    clearSearch: 'Clear search',
     clearFilters: 'Clear filters',
   },
   earlierEventsFailed: 'Earlier events could not be loaded.',
-  retry: 'Retry',
   filters: {
     treatment: 'Treatment',
     allTreatments: 'All treatments',
@@ -69,7 +67,5 @@ export const timelineStrings = {
     fax: 'Fax',
     email: 'Email',
   } satisfies Record<TimelineTitleKey, string>,
-  titleWithParty: (title: string, party: string) => `${title} with ${party}`,
   titleWithEndDate: (title: string, date: string) => `${title} through ${date}`,
-  titleWithDetail: (title: string, detail: string) => `${title} · ${detail}`,
 };

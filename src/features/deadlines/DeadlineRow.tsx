@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { OpenDeadline } from '@/domain/deadline';
+import { getDeadlinePath } from '@/features/common/getDeadlinePath';
+import { ReminderButton } from '@/features/reminders/ReminderButton';
+import { getDeadlineTitle } from '@/i18n/formatDeadline';
+import { joinDetails } from '@/i18n/joinDetails';
+import { ListRow } from '@/ui/ListRow';
+import { RowGroup } from '@/ui/RowGroup';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/tokens';
+
+import { DaysLeftBadge } from './DaysLeftBadge';
+import { getDeadlineAccessibilityLabel, getDueDateLine } from './deadlinePresentation';
+
+export function DeadlineRow({ deadline, today }: { deadline: OpenDeadline; today: CalendarDate }) {
+  return (
+    <RowGroup>
+      <ListRow
+        title={getDeadlineTitle(deadline)}
+        badge={<DaysLeftBadge daysLeft={deadline.daysLeft} />}
+        accessibilityLabel={getDeadlineAccessibilityLabel(deadline, today)}
+        accessory={<ReminderButton deadline={deadline} />}
+        onPress={() => router.push(getDeadlinePath(deadline))}
+      >
+        <View style={styles.details}>
+          <Text variant="secondary" color="textPrimary" numberOfLines={2}>
+            {deadline.treatmentName}
+          </Text>
+          <Text variant="secondary">
+            {joinDetails(deadline.patientName, getDueDateLine(deadline, today))}
+          </Text>
+        </View>
+      </ListRow>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { marginTop: spacing.xs },
+});

@@ -1,0 +1,28 @@
+import type { OpenDeadline } from '@/domain/deadline';
+import { getDeadlineTone } from '@/domain/deadlineTone';
+import { strings } from '@/i18n';
+
+export const UPCOMING_DAY_COUNT = 60;
+const MAXIMUM_OVERDUE_CARD_COUNT = 2;
+
+const GROUP_TONES = ['error', 'warning', 'neutral'] as const;
+
+/** Returns the sections of the Deadlines tab that have a deadline: overdue, this week, later. */
+export function groupDeadlines(deadlines: OpenDeadline[]) {
+  return GROUP_TONES.map((tone) => ({
+    key: tone,
+    title: strings.deadlines.groups[tone],
+    data: deadlines.filter(({ daysLeft }) => getDeadlineTone(daysLeft) === tone),
+  })).filter(({ data }) => data.length > 0);
+}
+
+/** Home shows `collapsed` as one card, so that old deadlines do not hide tomorrow's. */
+export function selectUpcomingDeadlines(deadlines: OpenDeadline[]) {
+  const overdue = deadlines.filter(({ daysLeft }) => daysLeft < 0);
+  const upcoming = deadlines.filter(
+    ({ daysLeft }) => daysLeft >= 0 && daysLeft <= UPCOMING_DAY_COUNT,
+  );
+  return overdue.length > MAXIMUM_OVERDUE_CARD_COUNT
+    ? { collapsed: overdue, listed: upcoming }
+    : { collapsed: [], listed: [...overdue, ...upcoming] };
+}
