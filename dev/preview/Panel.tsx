@@ -30,11 +30,6 @@ export function Panel({ services }: { services: PreviewServices }) {
     setSnapshot(getSnapshot(services));
   }
 
-  function endPro() {
-    services.billing.setOwnedProduct(null);
-    controls.sendToBackground(0);
-  }
-
   return (
     <aside className="panel" aria-label="Development panel">
       <h2>Data</h2>
@@ -73,7 +68,7 @@ export function Panel({ services }: { services: PreviewServices }) {
           </select>
         </label>
       ))}
-      <button onClick={endPro}>End Pro in the store</button>
+      <button onClick={controls.endPro}>End Pro in the store</button>
     </aside>
   );
 }

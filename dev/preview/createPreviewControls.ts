@@ -4,21 +4,28 @@ import type { PreviewControls } from './previewApi';
 import { setMode, type PreviewServices } from './previewServices';
 
 export function createPreviewControls(services: PreviewServices): PreviewControls {
-  const { appLifecycle, clock, databaseFile } = services;
+  const { appLifecycle, billing, clock, databaseFile } = services;
+
+  function sendToBackground(seconds: number) {
+    appLifecycle.setState('background');
+    clock.advanceBy(seconds * 1000);
+    appLifecycle.setState('active');
+  }
+
+  // The app reads the date and the entitlement again when it returns to the foreground.
+  const refreshApp = () => sendToBackground(0);
 
   return {
     navigate: (path) => router.push(path),
     setMode: (serviceName, mode) => setMode(services, serviceName, mode),
     setNow(isoInstant) {
       clock.setNow(isoInstant);
-      // The app reads the date again when it returns to the foreground.
-      appLifecycle.setState('background');
-      appLifecycle.setState('active');
+      refreshApp();
     },
-    sendToBackground(seconds) {
-      appLifecycle.setState('background');
-      clock.advanceBy(seconds * 1000);
-      appLifecycle.setState('active');
+    sendToBackground,
+    endPro() {
+      billing.setOwnedProduct(null);
+      refreshApp();
     },
     setDatabaseFault: databaseFile.setMode,
     executeSql: databaseFile.executeSql,

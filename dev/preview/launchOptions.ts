@@ -1,8 +1,10 @@
 import { openDatabase } from '@/database/openDatabase';
+import { importArchiveText } from '@/features/archive/importArchiveText';
 import { refreshEntitlement } from '@/features/pro/refreshEntitlement';
 import { updateSettings } from '@/services/settings';
 
 import { loadLongContentRecords, loadSampleRecords } from '../sampleRecords';
+import { loadSampleFiles } from '../samples/loadSampleFiles';
 import { LAUNCH_OPTIONS_KEY, type LaunchOptions } from './previewApi';
 import { setMode, type PreviewServices } from './previewServices';
 
@@ -29,8 +31,12 @@ async function eraseStoredData({ fileStore }: PreviewServices): Promise<void> {
 
 async function seedDatabase(services: PreviewServices, options: LaunchOptions): Promise<void> {
   const database = await openDatabase({ ...services, isPro: async () => true });
-  if (options.hasSampleRecords) await database.write(loadSampleRecords);
+  if (options.hasSampleRecords) {
+    await database.write(loadSampleRecords);
+    await loadSampleFiles({ database, fileStore: services.fileStore });
+  }
   if (options.hasLongContentRecords) await database.write(loadLongContentRecords);
+  if (options.archive) await importArchiveText(database, JSON.stringify(options.archive));
   await database.close();
 }
 

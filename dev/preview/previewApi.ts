@@ -24,6 +24,8 @@ export interface PreviewControls {
   setNow(isoInstant: string): void;
   /** Leaves the app, advances the clock by `seconds`, and returns to it. */
   sendToBackground(seconds: number): void;
+  /** Ends the purchase in the store, and makes the app query it. */
+  endPro(): void;
   setDatabaseFault(fault: DatabaseFault): void;
   executeSql(sql: string): Promise<void>;
 }

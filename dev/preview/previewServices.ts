@@ -8,6 +8,7 @@ import { createBrowserFileStore } from '../browser/fileStore';
 import { createBrowserImageEditor } from '../browser/imageEditor';
 import { createBrowserPdfPrinter } from '../browser/pdfPrinter';
 import { createBrowserPdfViewer } from '../browser/pdfViewer';
+import { createBrowserShareSheet } from '../browser/shareSheet';
 import { createFakeServices } from '../createFakeServices';
 import type { ModeControl } from '../modeControl';
 import { createPreviewDatabaseFile } from './previewDatabaseFile';
@@ -27,6 +28,7 @@ export function createPreviewServices() {
     keyValueStore: createKeyValueStore(),
     pdfPrinter: createBrowserPdfPrinter(fileStore),
     PdfViewer: createBrowserPdfViewer(fileStore),
+    shareSheet: createBrowserShareSheet(fileStore),
   } satisfies Services;
 }
 

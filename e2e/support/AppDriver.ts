@@ -44,6 +44,10 @@ export class AppDriver {
     return this.page.evaluate((value) => window.previewControls.sendToBackground(value), seconds);
   }
 
+  endPro() {
+    return this.page.evaluate(() => window.previewControls.endPro());
+  }
+
   setDatabaseFault(fault: DatabaseFault) {
     return this.page.evaluate((value) => window.previewControls.setDatabaseFault(value), fault);
   }
