@@ -57,3 +57,8 @@ export function clearInapplicableFields(fields: CaseFields): CaseFields {
     }),
   };
 }
+
+/** Step therapy is in progress during its trial, and waits for filing only with a due date. */
+export function isAwaitingFiling({ type, outcome, filedOn, dueOn }: CaseFields): boolean {
+  return outcome === 'open' && !filedOn && (type !== 'step_therapy' || dueOn !== null);
+}

@@ -6,11 +6,13 @@ import type { RecordMetadata } from './record';
 export const REFERENCE_OWNER_TYPES = ['request', 'case', 'communication'] as const;
 export type ReferenceOwnerType = (typeof REFERENCE_OWNER_TYPES)[number];
 
+export const REFERENCE_VALUE_LIMIT = 64;
+
 export const referenceSchema = z.object({
   ownerType: z.enum(REFERENCE_OWNER_TYPES),
   ownerId: idSchema,
   label: createRequiredTextSchema(SHORT_TEXT_LIMIT),
-  value: createRequiredTextSchema(64),
+  value: createRequiredTextSchema(REFERENCE_VALUE_LIMIT),
 });
 
 export type ReferenceFields = z.output<typeof referenceSchema>;

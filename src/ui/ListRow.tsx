@@ -8,6 +8,12 @@ import { Text } from './Text';
 import { spacing, type Tone } from './tokens';
 import { Touchable } from './Touchable';
 
+/** What a swipeable wrapper adds to a row, since a screen reader cannot swipe. */
+export type RowActionProps = Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+>;
+
 interface ContentProps extends PropsWithChildren {
   title: string;
   subtitle?: string | null;
@@ -26,12 +32,7 @@ interface ContentProps extends PropsWithChildren {
 }
 
 interface Props
-  extends
-    ContentProps,
-    Pick<
-      AccessibilityProps,
-      'role' | 'aria-checked' | 'accessibilityActions' | 'onAccessibilityAction'
-    > {
+  extends ContentProps, RowActionProps, Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   onPress?: () => void;
   /** A control beside the row's own touch target. */
   accessory?: ReactNode;

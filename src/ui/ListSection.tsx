@@ -1,16 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { strings } from '@/i18n';
 
 import { AddRow } from './AddRow';
 import { Banner } from './Banner';
-import { Button } from './Button';
+import { CollapsibleRowGroup } from './CollapsibleRowGroup';
 import type { IconComponent } from './Icon';
-import { RowGroup } from './RowGroup';
 import { Section } from './Section';
-
-const COLLAPSED_ROW_COUNT = 5;
 
 interface Props {
   title: string;
@@ -23,8 +20,6 @@ interface Props {
 
 /** A titled card of rows. It collapses to one "Add" row when empty, and shortens a long list. */
 export function ListSection({ title, rows, addAction, onRetry }: Props) {
-  const [isExpanded, setIsExpanded] = useState(false);
-
   if (onRetry) {
     return (
       <Section title={title}>
@@ -41,18 +36,9 @@ export function ListSection({ title, rows, addAction, onRetry }: Props) {
   if (rows.length === 0) return <AddRow {...addAction} />;
 
   const { label, onPress } = addAction;
-  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Section title={title} action={{ label: strings.ui.add, accessibilityLabel: label, onPress }}>
-      <RowGroup>{visibleRows}</RowGroup>
-      {visibleRows.length < rows.length && (
-        <Button
-          label={strings.ui.showAll(rows.length)}
-          variant="secondary"
-          isCompact
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <CollapsibleRowGroup rows={rows} />
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import type { CaseFields, CaseOutcome } from '@/domain/case';
+import { type CaseFields, type CaseOutcome, isAwaitingFiling } from '@/domain/case';
 import { strings } from '@/i18n';
 import { Badge } from '@/ui/Badge';
 import type { Tone } from '@/ui/tokens';
@@ -10,9 +10,9 @@ const OUTCOME_TONES: Record<CaseOutcome, Tone> = {
   withdrawn: 'neutral',
 };
 
-export function CaseOutcomeBadge({ type, outcome, filedOn }: CaseFields) {
-  // Step therapy is in progress during the trial, whether or not an exception was filed.
-  if (outcome === 'open' && !filedOn && type !== 'step_therapy') {
+export function CaseOutcomeBadge(fields: CaseFields) {
+  const { outcome } = fields;
+  if (isAwaitingFiling(fields)) {
     return <Badge label={strings.cases.notFiled} tone="neutral" />;
   }
   return <Badge label={strings.labels.caseOutcome[outcome]} tone={OUTCOME_TONES[outcome]} />;

@@ -7,8 +7,9 @@ import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { useToday } from '@/features/common/useToday';
 import { SwipeToDelete } from '@/features/deletion/SwipeToDelete';
 import { strings } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, type RowActionProps } from '@/ui/ListRow';
 import { ListSection } from '@/ui/ListSection';
 import { useDisclosure } from '@/ui/useDisclosure';
 
@@ -34,7 +35,9 @@ export function CaseSection({ requestId }: { requestId: string }) {
         addAction={{ label: strings.cases.addCase, icon: Scale, onPress: addMenu.open }}
         onRetry={query.isError ? query.refetch : undefined}
         rows={query.data?.map((caseRecord) => (
-          <CaseRow key={caseRecord.id} caseRecord={caseRecord} />
+          <SwipeToDelete key={caseRecord.id} recordType="case" id={caseRecord.id}>
+            <CaseRow caseRecord={caseRecord} />
+          </SwipeToDelete>
         ))}
       />
       <ActionSheet
@@ -47,21 +50,19 @@ export function CaseSection({ requestId }: { requestId: string }) {
   );
 }
 
-function CaseRow({ caseRecord }: { caseRecord: Case }) {
+function CaseRow({ caseRecord, ...actionProps }: { caseRecord: Case } & RowActionProps) {
   const today = useToday();
-  const subtitleParts = [caseRecord.stepDrug, getCaseDateSummary(caseRecord, today)];
 
   return (
-    <SwipeToDelete recordType="case" id={caseRecord.id}>
-      <ListRow
-        title={getCaseTitle(caseRecord)}
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
-        icon={CASE_TYPE_ICONS[caseRecord.type]}
-        tone="tertiary"
-        badge={<CaseOutcomeBadge {...caseRecord} />}
-        hasChevron={false}
-        onPress={() => router.push(`/case/${caseRecord.id}`)}
-      />
-    </SwipeToDelete>
+    <ListRow
+      {...actionProps}
+      title={getCaseTitle(caseRecord)}
+      subtitle={joinDetails(caseRecord.stepDrug, getCaseDateSummary(caseRecord, today))}
+      icon={CASE_TYPE_ICONS[caseRecord.type]}
+      tone="tertiary"
+      badge={<CaseOutcomeBadge {...caseRecord} />}
+      hasChevron={false}
+      onPress={() => router.push(`/case/${caseRecord.id}`)}
+    />
   );
 }

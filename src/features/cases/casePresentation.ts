@@ -4,8 +4,10 @@ import Scale from 'lucide-react-native/icons/scale';
 
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CaseFields, CaseType } from '@/domain/case';
+import type { Denial } from '@/domain/denial';
 import { strings } from '@/i18n';
-import { formatShortDate } from '@/i18n/formatDate';
+import { formatDate, formatShortDate } from '@/i18n/formatDate';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { IconComponent } from '@/ui/Icon';
 
 export const CASE_TYPE_ICONS: Record<CaseType, IconComponent> = {
@@ -18,6 +20,10 @@ export function getCaseTitle({ type, level }: Pick<CaseFields, 'type' | 'level'>
   return type === 'appeal' && level
     ? strings.cases.appealTitles[level]
     : strings.labels.caseType[type];
+}
+
+export function getDenialLabel({ reasonCategory, decidedOn }: Denial): string {
+  return joinDetails(strings.labels.denialReason[reasonCategory], formatDate(decidedOn));
 }
 
 /** Returns the date that matters most in the current state of the case. */

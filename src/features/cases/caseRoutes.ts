@@ -1,6 +1,6 @@
 import type { CaseFields } from '@/domain/case';
 
-export type NewCaseParameters = Pick<CaseFields, 'requestId' | 'type'> &
+type NewCaseParameters = Pick<CaseFields, 'requestId' | 'type'> &
   Partial<Pick<CaseFields, 'level' | 'denialId'>>;
 
 export function getNewCaseHref({ requestId, type, level, denialId }: NewCaseParameters) {

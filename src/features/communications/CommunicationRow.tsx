@@ -5,49 +5,48 @@ import { StyleSheet, View } from 'react-native';
 import { getCalendarDate } from '@/domain/calendarDate';
 import type { Communication } from '@/domain/communication';
 import { useToday } from '@/features/common/useToday';
-import { SwipeToDelete } from '@/features/deletion/SwipeToDelete';
 import { strings } from '@/i18n';
 import { formatShortDate } from '@/i18n/formatDate';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 import { Badge } from '@/ui/Badge';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, type RowActionProps } from '@/ui/ListRow';
 import { spacing } from '@/ui/tokens';
 
-import {
-  CHANNEL_ICONS,
-  getCommunicationTitle,
-  getContactSummary,
-} from './communicationPresentation';
+import { CHANNEL_ICONS, getCommunicationTitle } from './communicationPresentation';
 
-export function CommunicationRow({ communication }: { communication: Communication }) {
+interface Props extends RowActionProps {
+  communication: Communication;
+}
+
+export function CommunicationRow({ communication, ...actionProps }: Props) {
   const { clock } = useServices();
   const today = useToday();
   const { id, channel, summary, occurredAt, followUpOn, followUpCompletedAt } = communication;
   const { followUp } = strings.communications;
 
   return (
-    <SwipeToDelete recordType="communication" id={id}>
-      <ListRow
-        title={getCommunicationTitle(communication)}
-        subtitle={getContactSummary(communication)}
-        detail={summary}
-        value={formatShortDate(getCalendarDate(occurredAt, clock.getTimeZone()), today)}
-        icon={CHANNEL_ICONS[channel]}
-        tone="primary"
-        hasChevron={false}
-        onPress={() => router.push(`/communication/${id}`)}
-      >
-        {followUpOn && (
-          <View style={styles.followUp}>
-            {followUpCompletedAt ? (
-              <Badge label={followUp.done} icon={Check} tone="neutral" />
-            ) : (
-              <Badge label={followUp.due(formatShortDate(followUpOn, today))} tone="primary" />
-            )}
-          </View>
-        )}
-      </ListRow>
-    </SwipeToDelete>
+    <ListRow
+      {...actionProps}
+      title={getCommunicationTitle(communication)}
+      subtitle={joinDetails(communication.contactName, communication.contactRole)}
+      detail={summary}
+      value={formatShortDate(getCalendarDate(occurredAt, clock.getTimeZone()), today)}
+      icon={CHANNEL_ICONS[channel]}
+      tone="primary"
+      hasChevron={false}
+      onPress={() => router.push(`/communication/${id}`)}
+    >
+      {followUpOn && (
+        <View style={styles.followUp}>
+          {followUpCompletedAt ? (
+            <Badge label={followUp.done} icon={Check} tone="neutral" />
+          ) : (
+            <Badge label={followUp.due(formatShortDate(followUpOn, today))} tone="primary" />
+          )}
+        </View>
+      )}
+    </ListRow>
   );
 }
 

@@ -2,6 +2,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 
 import { listCommunications } from '@/database/communications';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
+import { SwipeToDelete } from '@/features/deletion/SwipeToDelete';
 import { useCapGuard } from '@/features/pro/useCapGuard';
 import { strings } from '@/i18n';
 import { ListSection } from '@/ui/ListSection';
@@ -31,7 +32,9 @@ export function CommunicationSection({ treatmentId, requestId }: Props) {
       }}
       onRetry={query.isError ? query.refetch : undefined}
       rows={query.data?.map((communication) => (
-        <CommunicationRow key={communication.id} communication={communication} />
+        <SwipeToDelete key={communication.id} recordType="communication" id={communication.id}>
+          <CommunicationRow communication={communication} />
+        </SwipeToDelete>
       ))}
     />
   );

@@ -6,7 +6,10 @@ import Printer from 'lucide-react-native/icons/printer';
 import Users from 'lucide-react-native/icons/users';
 
 import type { Channel, CommunicationFields } from '@/domain/communication';
+import type { RequestFields } from '@/domain/request';
 import { strings } from '@/i18n';
+import { formatDate } from '@/i18n/formatDate';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { IconComponent } from '@/ui/Icon';
 
 export const CHANNEL_ICONS: Record<Channel, IconComponent> = {
@@ -22,6 +25,10 @@ export function getCommunicationTitle({ channel, party }: CommunicationFields): 
   return strings.communications.titles[channel](party);
 }
 
-export function getContactSummary({ contactName, contactRole }: CommunicationFields): string {
-  return [contactName, contactRole].filter(Boolean).join(' · ');
+export function getRequestLabel({ insurer, status, submittedOn }: RequestFields): string {
+  return joinDetails(
+    insurer,
+    strings.labels.requestStatus[status],
+    submittedOn && strings.requests.submittedOn(formatDate(submittedOn)),
+  );
 }

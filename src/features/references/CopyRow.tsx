@@ -3,23 +3,26 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { useServices } from '@/services/ServicesContext';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
+import type { RowActionProps } from '@/ui/ListRow';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
-interface Props {
+interface Props extends RowActionProps {
   label: string;
   value: string;
+  date?: string | null;
   onEdit?: () => void;
 }
 
 /** A number that gets read aloud. Pressing the row copies it. */
-export function CopyRow({ label, value, onEdit }: Props) {
+export function CopyRow({ label, value, date, onEdit, ...actionProps }: Props) {
   const { clipboard } = useServices();
   const showSnackbar = useSnackbar();
 
@@ -38,10 +41,11 @@ export function CopyRow({ label, value, onEdit }: Props) {
       <Touchable
         aria-label={strings.references.copy(label, value)}
         onPress={copyValue}
+        {...actionProps}
         style={styles.copyTarget}
       >
         <View style={styles.text}>
-          <Text variant="caption">{label}</Text>
+          <Text variant="caption">{joinDetails(label, date)}</Text>
           <Text variant="mono">{value}</Text>
         </View>
         <Icon icon={Copy} color="primary" />

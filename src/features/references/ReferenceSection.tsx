@@ -11,6 +11,7 @@ import { strings } from '@/i18n';
 import { ListSection } from '@/ui/ListSection';
 
 import { CopyRow } from './CopyRow';
+import { ReferenceRow } from './ReferenceRow';
 
 interface Props {
   owner: Owner<ReferenceOwnerType>;
@@ -24,9 +25,12 @@ export function ReferenceSection({ owner, memberId }: Props) {
     listReferences(session, owner),
   );
 
-  const rows = query.data?.map(({ id, label, value }) => (
-    <SwipeToDelete key={id} recordType="reference" id={id}>
-      <CopyRow label={label} value={value} onEdit={() => router.push(`/reference/${id}/edit`)} />
+  const rows = query.data?.map((reference) => (
+    <SwipeToDelete key={reference.id} recordType="reference" id={reference.id}>
+      <ReferenceRow
+        reference={reference}
+        onEdit={() => router.push(`/reference/${reference.id}/edit`)}
+      />
     </SwipeToDelete>
   ));
   if (memberId) {

@@ -20,21 +20,9 @@ export const casesStrings = {
   answerDueSummary: (date: string) => `Answer due ${date}`,
 
   form: {
-    addTitles: {
-      appeal: 'Add appeal',
-      step_therapy: 'Add step therapy',
-      complaint: 'Add complaint',
-    },
-    editTitles: {
-      appeal: 'Edit appeal',
-      step_therapy: 'Edit step therapy',
-      complaint: 'Edit complaint',
-    },
-    saveLabels: {
-      appeal: 'Save appeal',
-      step_therapy: 'Save step therapy',
-      complaint: 'Save complaint',
-    },
+    addTitle: 'Add case',
+    editTitle: 'Edit case',
+    save: 'Save case',
     filedOnHint: 'Leave empty until it has been sent.',
     deliveryMethodPlaceholder: 'Fax, certified mail, portal',
     answerDueHint: (date: string) =>
@@ -55,11 +43,10 @@ export const casesStrings = {
     trialStart: 'Trial start',
     trialEnd: 'Trial end',
     stepResult: 'Result of the trial',
-    notes: 'Notes',
   },
 
   detail: {
-    detailsTitle: 'Details',
+    openRequest: 'Open request',
     trialTitle: 'Drug trial',
     markFiled: 'Mark as filed',
     recordOutcome: 'Record outcome',

@@ -6,11 +6,11 @@ export const communicationsStrings = {
   save: 'Save communication',
   titles: {
     phone: (party: string) => `Call with ${party}`,
-    portal: (party: string) => `Portal message with ${party}`,
-    letter: (party: string) => `Letter with ${party}`,
+    portal: (party: string) => `Portal message · ${party}`,
+    letter: (party: string) => `Letter · ${party}`,
     in_person: (party: string) => `Visit with ${party}`,
-    fax: (party: string) => `Fax with ${party}`,
-    email: (party: string) => `Email with ${party}`,
+    fax: (party: string) => `Fax · ${party}`,
+    email: (party: string) => `Email · ${party}`,
   },
 
   fields: {
@@ -32,11 +32,6 @@ export const communicationsStrings = {
   referenceNeedsPro:
     'Another reference number needs Pro. This still saves, and the number can go in your note.',
   seePro: 'See Pro',
-  noTreatment: {
-    title: 'Add a treatment first',
-    message: 'Every call, letter and message is kept with a treatment.',
-    action: 'Add treatment',
-  },
 
   followUp: {
     label: 'Follow up',
@@ -63,7 +58,9 @@ export const communicationsStrings = {
     dialFailed: 'This device could not start the call. Dial the number on a phone.',
     addPhone: 'Add the insurer’s phone number',
     numbersTitle: 'They may ask for',
-    lastCallTitle: (date: string) => `Last call · ${date}`,
+    lastCallTitle: 'Last call',
+    open: 'Open',
+    openLastCall: 'Open the last call',
     thisCallTitle: 'This call',
     note: 'Note for this call',
     reference: 'Call reference',

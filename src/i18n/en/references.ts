@@ -8,6 +8,7 @@ export const referencesStrings = {
   valueField: 'Number',
   valueHint: 'Exactly as it appears on the letter or was read to you.',
   labelField: 'What it is for',
+  suggestionsField: 'Common labels',
   suggestedLabels: {
     request: ['Authorization number', 'Claim number', 'Group number'],
     case: ['Case number', 'Fax confirmation', 'Tracking number'],

@@ -1,0 +1,35 @@
+import { useController, useFormContext } from 'react-hook-form';
+
+import { CASE_OUTCOMES, type CaseFields, type CaseOutcome } from '@/domain/case';
+import { FormDateField, FormTextField } from '@/features/common/form/formFields';
+import { listOptions } from '@/features/common/listOptions';
+import { useToday } from '@/features/common/useToday';
+import { strings } from '@/i18n';
+import { ChoiceField } from '@/ui/ChoiceField';
+
+const text = strings.cases.fields;
+
+export function CaseOutcomeFields() {
+  const today = useToday();
+  const { setValue } = useFormContext<CaseFields>();
+  const { field } = useController<CaseFields, 'outcome'>({ name: 'outcome' });
+
+  function changeOutcome(outcome: CaseOutcome): void {
+    if (outcome === 'open') setValue('decidedOn', null);
+    else if (field.value === 'open') setValue('decidedOn', today);
+    field.onChange(outcome);
+  }
+
+  return (
+    <>
+      <ChoiceField
+        label={text.outcome}
+        options={listOptions(CASE_OUTCOMES, strings.labels.caseOutcome)}
+        value={field.value}
+        onChange={changeOutcome}
+      />
+      {field.value !== 'open' && <FormDateField name="decidedOn" label={text.decidedOn} />}
+      <FormTextField name="notes" label={strings.common.notes} variant="multiline" />
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+
+import { strings } from '@/i18n';
+import { useConfirm } from '@/ui/ConfirmProvider';
+
+import type { NextStepLink } from './nextStepLink';
+
+/** The dialog outlives the form that opens it, so it can be shown while that form closes. */
+export function useNextStepPrompt() {
+  const confirm = useConfirm();
+
+  return async (nextStepLink: NextStepLink | null) => {
+    if (!nextStepLink) return;
+    const { href, ...question } = nextStepLink;
+    if (await confirm({ ...question, cancelLabel: strings.cases.notNow })) router.push(href);
+  };
+}
