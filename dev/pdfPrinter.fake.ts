@@ -17,7 +17,7 @@ const extractFirstImage: PageRenderer = async (html) => [
 ];
 
 async function createImagePdf(images: (string | null)[], layout: PageLayout): Promise<Uint8Array> {
-  const { PDFDocument } = await loadPdfLibrary();
+  const { PDFDocument } = loadPdfLibrary();
   const document = await PDFDocument.create();
   for (const dataUri of images) {
     const page = document.addPage([layout.width, layout.height]);

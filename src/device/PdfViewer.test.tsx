@@ -5,7 +5,7 @@ import { PdfViewer } from './PdfViewer';
 function renderViewer() {
   const handlers = { onPageChange: jest.fn(), onError: jest.fn() };
   render(<PdfViewer uri="file:///cache/report.pdf" accessibilityLabel="Report" {...handlers} />);
-  const [nativeView] = screen.root.findAll((node) => node.props.params !== undefined);
+  const nativeView = screen.root.find((node) => node.props.params !== undefined);
   return { ...handlers, nativeView };
 }
 

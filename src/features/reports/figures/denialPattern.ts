@@ -1,0 +1,90 @@
+import type { ReportRequest } from '@/database/reportRecords';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { Case } from '@/domain/case';
+import type { Denial } from '@/domain/denial';
+import { overlapsPeriod } from '@/domain/report';
+
+import type { ReportContext } from './reportContext';
+import { isFiled } from './requestFacts';
+import {
+  countMatches,
+  groupByMonth,
+  listMonthStarts,
+  rankByName,
+  rankGroups,
+  sortByDate,
+} from './statistics';
+
+export type DenialResult =
+  'overturned' | 'approved_later' | 'appeal_open' | 'upheld' | 'appeal_withdrawn' | 'not_appealed';
+
+export interface DenialEntry {
+  denial: Denial;
+  request: ReportRequest;
+  isAppealed: boolean;
+  result: DenialResult;
+}
+
+/** An appeal without `denialId` belongs to the latest denial decided by the day it was filed. */
+function findAppealedDenialId(appeal: Case, request: ReportRequest, today: CalendarDate) {
+  const filedBy = appeal.filedOn ?? appeal.decidedOn ?? today;
+  return appeal.denialId ?? request.denials.findLast(({ decidedOn }) => decidedOn <= filedBy)?.id;
+}
+
+function getDenialResult(denial: Denial, request: ReportRequest, appeals: Case[]): DenialResult {
+  const outcomes = new Set(appeals.map((appeal) => appeal.outcome));
+  const isApprovedLater = request.statusChanges.some(
+    ({ status, changedOn }) => status === 'approved' && changedOn >= denial.decidedOn,
+  );
+  if (outcomes.has('won')) return 'overturned';
+  if (isApprovedLater) return 'approved_later';
+  if (outcomes.has('open')) return 'appeal_open';
+  if (outcomes.has('lost')) return 'upheld';
+  return outcomes.has('withdrawn') ? 'appeal_withdrawn' : 'not_appealed';
+}
+
+function createEntry(denial: Denial, request: ReportRequest, today: CalendarDate): DenialEntry {
+  const appeals = request.cases.filter(
+    (record) =>
+      record.type === 'appeal' &&
+      isFiled(record, today) &&
+      findAppealedDenialId(record, request, today) === denial.id,
+  );
+  const result = getDenialResult(denial, request, appeals);
+  return { denial, request, isAppealed: appeals.length > 0, result };
+}
+
+export function countDenialResults(entries: DenialEntry[]) {
+  return {
+    denialCount: entries.length,
+    appealedCount: countMatches(entries, (entry) => entry.isAppealed),
+    overturnedCount: countMatches(entries, (entry) => entry.result === 'overturned'),
+    approvedLaterCount: countMatches(entries, (entry) => entry.result === 'approved_later'),
+  };
+}
+
+export function computeDenialPattern(requests: ReportRequest[], { period, today }: ReportContext) {
+  const getDecisionDate = (entry: DenialEntry) => entry.denial.decidedOn;
+  const entries = sortByDate(
+    requests.flatMap((request) =>
+      request.denials
+        .filter((denial) => overlapsPeriod(period, denial.decidedOn))
+        .map((denial) => createEntry(denial, request, today)),
+    ),
+    getDecisionDate,
+  );
+  const monthStarts = listMonthStarts(
+    period.start ?? entries[0]?.denial.decidedOn ?? today,
+    period.end ?? entries.at(-1)?.denial.decidedOn ?? today,
+  );
+
+  return {
+    entries,
+    byReason: rankGroups(entries, (entry) => entry.denial.reasonCategory),
+    /** The key is empty for requests without an insurer. */
+    byInsurer: rankByName(entries, (entry) => entry.request.insurer ?? ''),
+    byMonth: groupByMonth(entries, getDecisionDate, monthStarts),
+  };
+}
+
+export type DenialPattern = ReturnType<typeof computeDenialPattern>;

@@ -1,0 +1,41 @@
+import type { ReportCase, ReportRequest } from '@/database/reportRecords';
+import { type CalendarDate, countDaysBetween, getCalendarDate } from '@/domain/calendarDate';
+import { overlapsPeriod } from '@/domain/report';
+
+import type { ReportContext } from './reportContext';
+import { sortByDate } from './statistics';
+
+export interface Trial {
+  record: ReportCase;
+  request: ReportRequest;
+  /** The first day of the trial, or the nearest recorded date when that is unknown. */
+  firstDate: CalendarDate;
+  /** Today for an ongoing trial. */
+  lastDate: CalendarDate;
+  /** Started, still open and without an end date. */
+  isOngoing: boolean;
+  /** Null unless the start is known, and the end is known or the trial is ongoing. */
+  dayCount: number | null;
+}
+
+function createTrial(record: ReportCase, request: ReportRequest, context: ReportContext): Trial {
+  const { trialStart, trialEnd, outcome } = record;
+  const { today, timeZone } = context;
+  const isOngoing = trialStart !== null && trialStart <= today && !trialEnd && outcome === 'open';
+  const endDate = isOngoing ? today : trialEnd;
+  const firstDate = trialStart ?? trialEnd ?? getCalendarDate(record.createdAt, timeZone);
+  const dayCount = trialStart && endDate ? countDaysBetween(trialStart, endDate) : null;
+  return { record, request, firstDate, lastDate: endDate ?? firstDate, isOngoing, dayCount };
+}
+
+/** Returns the step therapy trials that overlap the period, earliest first. */
+export function listTrials(requests: ReportRequest[], context: ReportContext): Trial[] {
+  const trials = requests
+    .flatMap((request) =>
+      request.cases
+        .filter((record) => record.type === 'step_therapy')
+        .map((record) => createTrial(record, request, context)),
+    )
+    .filter((trial) => overlapsPeriod(context.period, trial.firstDate, trial.lastDate));
+  return sortByDate(trials, (trial) => trial.firstDate);
+}
