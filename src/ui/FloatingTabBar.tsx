@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { BottomFade } from './BottomFade';
@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 import { useBottomInset } from './useBottomInset';
 import { TAB_BAR_HEIGHT, useTabBarInset } from './useTabBarInset';
 
-const NARROW_WINDOW_WIDTH = 375;
+const NARROW_WIDTH = 375;
 const SLIDE_CONFIG = { duration: 200 };
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
 export function FloatingTabBar({ tabs, activeIndex, onSelect, addLabel, onAdd }: Props) {
   const colors = useColors();
   const bottomInset = useBottomInset();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const [isNarrow, setIsNarrow] = useState(false);
   const fadeHeight = useTabBarInset();
   const [tabLayouts, setTabLayouts] = useState<Record<number, LayoutRectangle>>({});
   const activeLayout = tabLayouts[activeIndex];
@@ -35,7 +35,10 @@ export function FloatingTabBar({ tabs, activeIndex, onSelect, addLabel, onAdd }:
   return (
     <>
       <BottomFade height={fadeHeight} />
-      <View style={[styles.container, isNarrow && styles.narrowContainer, { bottom: bottomInset }]}>
+      <View
+        onLayout={(event) => setIsNarrow(event.nativeEvent.layout.width < NARROW_WIDTH)}
+        style={[styles.container, isNarrow && styles.narrowContainer, { bottom: bottomInset }]}
+      >
         <View
           style={[
             styles.bar,

@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
+import { preventSymbolLigatures } from './preventSymbolLigatures';
 import { useColors } from './ThemeProvider';
 import { typography, type ColorToken, type TextVariant } from './tokens';
 
@@ -22,6 +23,7 @@ export function Text({
   color = defaultColors[variant] ?? 'textPrimary',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: Props) {
   const colors = useColors();
@@ -31,7 +33,9 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
-    />
+    >
+      {typeof children === 'string' ? preventSymbolLigatures(children) : children}
+    </NativeText>
   );
 }
 

@@ -38,6 +38,7 @@ const pagePairs: TokenPair[] = [
   ...combineTokens(['textPrimary', 'textSecondary', 'primary'], toneBackgrounds),
   ...tonePairs,
   ['textTertiary', 'neutralContainer'],
+  ['textPrimary', 'highlight'],
   ['onPrimary', 'primary'],
   ['background', 'textPrimary'],
 ];

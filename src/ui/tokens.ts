@@ -20,6 +20,7 @@ export const lightColors = {
   tertiary: '#5A41B8',
   tertiaryContainer: '#ECE8FC',
   neutralContainer: '#EFEBE1',
+  highlight: '#F8DF94',
   scrim: '#111A3080',
   shadow: '#16191F29',
 };
@@ -49,6 +50,7 @@ export const darkColors: Colors = {
   tertiary: '#BCAEFA',
   tertiaryContainer: '#282247',
   neutralContainer: '#222938',
+  highlight: '#5C4A16',
   scrim: '#000000A6',
   shadow: '#00000066',
 };
