@@ -16,7 +16,8 @@ export async function openSqliteConnection(
         const result = await preparedStatement.executeForRawResultAsync([...parameters]);
         return await result.getAllAsync();
       } finally {
-        await preparedStatement.finalizeAsync();
+        // Finalizing repeats the error of a failed statement, and must not replace it.
+        await Promise.allSettled([preparedStatement.finalizeAsync()]);
       }
     },
     close: () => sqlite.closeAsync(),

@@ -1,0 +1,41 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { openSqliteConnection } from './sqliteConnection';
+
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+const statement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest
+    .mocked(openDatabaseAsync)
+    .mockResolvedValue({ prepareAsync: async () => statement } as never);
+});
+
+test('opens a connection that shares no native handle', async () => {
+  await openSqliteConnection('onrecord.db', 'file:///records/database/');
+  expect(openDatabaseAsync).toHaveBeenCalledWith(
+    'onrecord.db',
+    { useNewConnection: true },
+    'file:///records/database/',
+  );
+});
+
+test('binds the parameters and returns rows as arrays', async () => {
+  statement.executeForRawResultAsync.mockImplementation(async (parameters) => ({
+    getAllAsync: async () => [parameters],
+  }));
+  const connection = await openSqliteConnection('onrecord.db');
+  expect(await connection.query('SELECT ?, ?', ['a', null])).toEqual([['a', null]]);
+});
+
+test('finalizes a statement that fails, and reports the error of the statement', async () => {
+  statement.executeForRawResultAsync.mockRejectedValue(
+    new Error('database disk image is malformed'),
+  );
+  statement.finalizeAsync.mockRejectedValue(new Error('finalize failed'));
+  const connection = await openSqliteConnection('onrecord.db');
+  await expect(connection.query('SELECT 1')).rejects.toThrow('malformed');
+  expect(statement.finalizeAsync).toHaveBeenCalled();
+});

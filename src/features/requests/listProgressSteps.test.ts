@@ -1,0 +1,37 @@
+import { addCase, addDenial } from '../../../test/builders';
+import { createRequestFixture } from '../../../test/createRequestFixture';
+import { listProgressSteps } from './listProgressSteps';
+
+async function readSteps({ readDetail }: Awaited<ReturnType<typeof createRequestFixture>>) {
+  return listProgressSteps(await readDetail(), '2026-12-20').map(
+    ({ label, caption }) => `${label} ${caption}`,
+  );
+}
+
+test('a submitted request awaits its decision', async () => {
+  const fixture = await createRequestFixture({ decisionDueOn: '2026-11-18' });
+  expect(await readSteps(fixture)).toEqual(['Submitted Nov 3', 'Decision Due Nov 18']);
+});
+
+test('a denied request shows that no appeal is filed', async () => {
+  const fixture = await createRequestFixture();
+  await addDenial(fixture.database, fixture.requestId);
+  expect(await readSteps(fixture)).toEqual([
+    'Submitted Nov 3',
+    'Denied Nov 12',
+    'Appeal Not filed',
+  ]);
+});
+
+test('a long history shows its latest steps in order', async () => {
+  const fixture = await createRequestFixture();
+  await addDenial(fixture.database, fixture.requestId);
+  await addCase(fixture.database, fixture.requestId, { filedOn: '2026-11-20' });
+  await fixture.changeStatus({ status: 'approved', approvedUntil: '2027-05-31' });
+  expect(await readSteps(fixture)).toEqual([
+    'Denied Nov 12',
+    'Appeal Nov 20',
+    'Approved Dec 1',
+    'Ends May 31, 2027',
+  ]);
+});
