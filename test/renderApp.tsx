@@ -1,3 +1,6 @@
+// Loaded first, so that expo-router's testing library does not replace the mock from the setup file.
+import 'react-native-reanimated';
+
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, type Href, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';

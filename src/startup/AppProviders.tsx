@@ -1,9 +1,9 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { hideAsync } from 'expo-splash-screen';
-import { type PropsWithChildren, useEffect } from 'react';
+import { type ComponentProps, type PropsWithChildren, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { DependenciesContext, useDependencies } from '@/features/common/DependenciesContext';
+import { DependenciesContext } from '@/features/common/DependenciesContext';
 import { useSettings } from '@/features/common/useSettings';
 import { LockGate } from '@/features/lock/LockGate';
 import type { Services } from '@/services/services';
@@ -12,6 +12,7 @@ import { OverlayHost } from '@/ui/OverlayHost';
 import { UiProvider } from '@/ui/UiProvider';
 import { useAppFonts } from '@/ui/useAppFonts';
 
+import { QUERY_DEFAULTS } from './createQueryClient';
 import { LaunchFailureScreen } from './LaunchFailureScreen';
 import { RenderFailureScreen } from './RenderFailureScreen';
 import { useBackgroundTasks } from './useBackgroundTasks';
@@ -30,9 +31,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   return (
     <ServicesContext value={services}>
       {state.status === 'failed' ? (
-        <UiProvider appearance="system">
-          <LaunchFailureScreen error={state.error} onRetry={retry} />
-        </UiProvider>
+        <FailedApp error={state.error} onRetry={retry} />
       ) : (
         <DependenciesContext value={state.dependencies}>
           <QueryClientProvider client={state.queryClient}>
@@ -44,15 +43,30 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   );
 }
 
+function FailedApp(props: ComponentProps<typeof LaunchFailureScreen>) {
+  // The lock screen needs a query client, and the app's own needs the database.
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions: QUERY_DEFAULTS }));
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ProtectedUi appearance="system">
+        <LaunchFailureScreen {...props} />
+      </ProtectedUi>
+    </QueryClientProvider>
+  );
+}
+
 function LaunchedApp({ children }: PropsWithChildren) {
-  const { database } = useDependencies();
   const { appearance } = useSettings();
   useBackgroundTasks();
+  return <ProtectedUi appearance={appearance}>{children}</ProtectedUi>;
+}
 
+/** The inner `OverlayHost` keeps sheets and dialogs beneath the lock. */
+function ProtectedUi({ appearance, children }: ComponentProps<typeof UiProvider>) {
   return (
     <UiProvider appearance={appearance}>
       <ErrorBoundary FallbackComponent={RenderFailureScreen}>
-        <LockGate isNewDatabase={database.isNew}>
+        <LockGate>
           <OverlayHost>{children}</OverlayHost>
         </LockGate>
       </ErrorBoundary>

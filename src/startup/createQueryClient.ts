@@ -1,10 +1,16 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { type DefaultOptions, MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import type { Dependencies } from '@/database/dependencies';
 import { isCorruptionError } from '@/database/errors';
 import { LOCAL_QUERY_KEY } from '@/features/common/localQueryKey';
 import { reconcileReminders } from '@/features/reminders/reconcileReminders';
 import { publishWidgetSnapshot } from '@/features/widget/publishWidgetSnapshot';
+
+export const QUERY_DEFAULTS: DefaultOptions = {
+  // `gcTime: 0` keeps a form from opening on the outdated result of an earlier visit.
+  queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+  mutations: { networkMode: 'always', gcTime: 0 },
+};
 
 /**
  * The mutation cache is the one place that reacts to a change: after any mutation the screens
@@ -19,11 +25,7 @@ export function createQueryClient(
   }
 
   const queryClient = new QueryClient({
-    defaultOptions: {
-      // `gcTime: 0` keeps a form from opening on the outdated result of an earlier visit.
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
+    defaultOptions: QUERY_DEFAULTS,
     queryCache: new QueryCache({ onError: reportCorruption }),
     mutationCache: new MutationCache({
       onError: reportCorruption,

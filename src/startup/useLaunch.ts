@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import type { Dependencies } from '@/database/dependencies';
 import { createSettingsQuery } from '@/features/common/useSettings';
+import { clearStaleLockFlag } from '@/features/lock/clearStaleLockFlag';
 import type { Services } from '@/services/services';
 import { readSettings } from '@/services/settings';
 
@@ -24,6 +25,7 @@ async function launchApp(services: Services, onFailure: (error: unknown) => void
   }
 
   try {
+    await clearStaleLockFlag(dependencies);
     await runLaunchTasks(dependencies);
   } catch (error) {
     await dependencies.database.close();
