@@ -1,3 +1,31 @@
+import { router } from 'expo-router';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import Share from 'lucide-react-native/icons/share';
+
+import { strings } from '@/i18n';
+import { Divider } from '@/ui/Divider';
+import { ListRow } from '@/ui/ListRow';
+
+import { useBackupStatus } from './useBackupStatus';
+
 export function BackupSettingRows() {
-  return null;
+  const status = useBackupStatus();
+  return (
+    <>
+      <ListRow
+        icon={Share}
+        title={strings.backup.exportRow}
+        subtitle={strings.backup.exportRowDetail}
+        onPress={() => router.push('/export')}
+      />
+      <Divider />
+      <ListRow
+        icon={HardDriveDownload}
+        tone={status.hasBackup ? 'primary' : 'warning'}
+        title={strings.backup.title}
+        subtitle={status.label}
+        onPress={() => router.push('/backup')}
+      />
+    </>
+  );
 }

@@ -1,7 +1,7 @@
 export const backupStrings = {
   title: 'Backup advice',
   exportRow: 'Export and import',
-  exportRowDetail: 'Markdown, JSON archive and reports',
+  exportRowDetail: 'Markdown and JSON archives',
   lastCreated: (date: string) => `Last backup created ${date}`,
   neverCreated: 'No backup created yet',
   onlyCopy: 'This phone holds the only copy of your records.',
@@ -18,12 +18,12 @@ export const backupStrings = {
   create: 'Create full backup',
   creating: 'Creating the backup',
   progressNote: 'Keep Onrecord open until the share sheet appears.',
-  createdTitle: 'Backup created',
   missingFiles: (count: number) =>
     count === 1
       ? '1 attachment has no file on this phone, so only its name is included.'
       : `${count} attachments have no file on this phone, so only their names are included.`,
   shareAgain: 'Save or send again',
+  shareFailed: 'The share sheet did not open. The backup is still ready to send.',
   failedTitle: 'The backup was not created',
   failed: 'Something went wrong on this phone. Your records are unchanged. Try again.',
   fileTitle: 'Onrecord backup',

@@ -12,7 +12,6 @@ export const exportStrings = {
   backupDetail: 'Records and attached files in one ZIP',
   archive: 'JSON archive',
   archiveDetail: 'Records only, without attached files',
-  importSection: 'To bring records back',
   importDetail: 'From a full backup or a JSON archive',
   archiveFileTitle: 'Onrecord archive',
   markdownFileTitle: 'Onrecord records',
@@ -20,6 +19,8 @@ export const exportStrings = {
   failed: 'Check that this phone has free space, and try again.',
   archiveTooLarge: (megabytes: number) =>
     `These records pass the ${megabytes} MB that an archive can hold, so the file could not be imported again.`,
+  preparing: 'Preparing the file',
+  preview: 'Preview',
   scope: 'Records to include',
   allRecords: 'All records',
   shareMarkdown: 'Share Markdown',

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileX from 'lucide-react-native/icons/file-x';
+
+import type { OutcomeCounts } from '@/features/archive/planImport';
+import { navigateBack } from '@/features/common/routes';
+import { strings } from '@/i18n';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { ScreenHeader } from '@/ui/ScreenHeader';
+
+import type { ImportPreview } from './importFile';
+import { OutcomeRows } from './OutcomeRows';
+
+const text = strings.archive;
+
+interface Props {
+  preview: ImportPreview;
+  counts: OutcomeCounts;
+}
+
+export function ImportSummary({ preview, counts }: Props) {
+  const { file, missingFileCount, restorableFiles } = preview;
+  const title = file.backupIndex ? text.restoredTitle : text.importedTitle;
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} onClose={navigateBack} />}
+      footer={<Button label={text.openTimeline} onPress={() => router.dismissTo('/')} />}
+    >
+      <Banner tone="success" icon={CircleCheck} message={text.saved} />
+      {missingFileCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={FileX}
+          title={text.missingFilesTitle(missingFileCount)}
+          message={text.missingFiles}
+        />
+      )}
+      <OutcomeRows
+        title={text.summarySection}
+        labels={text.summaryOutcomes}
+        counts={counts}
+        fileCount={restorableFiles.length}
+      />
+    </Screen>
+  );
+}
