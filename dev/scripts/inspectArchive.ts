@@ -9,6 +9,7 @@ import { readArchive } from '@/database/archiveExport';
 import type { Session } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
 import { listOpenDeadlines } from '@/database/openDeadlines';
+import { listTimelinePage } from '@/database/timeline';
 import { instantSchema } from '@/domain/fieldSchemas';
 import { encodeArchive } from '@/features/archive/encodeArchive';
 import { importFile } from '@/features/backup/importFile';
@@ -40,7 +41,13 @@ async function formatDeadlines(session: Session): Promise<string> {
 }
 
 async function formatMatches(session: Session, searchText: string): Promise<string> {
-  return formatJson([session.today, searchText]);
+  let page = await listTimelinePage(session, { searchText });
+  const events = [...page.events];
+  while (page.nextCursor) {
+    page = await listTimelinePage(session, { searchText }, page.nextCursor);
+    events.push(...page.events);
+  }
+  return formatJson(events.map(({ type, id }) => ({ type, id })));
 }
 
 function parseOptions() {

@@ -1,4 +1,4 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import {
   ARCHIVE_VERSION,
@@ -8,13 +8,12 @@ import {
   COLLECTIONS,
   mapCollections,
 } from '@/domain/archive';
-import type { CalendarDate, Instant } from '@/domain/calendarDate';
-import { assertDatesWithinLimit, idSchema, optionalInstantSchema } from '@/domain/fieldSchemas';
-import { FieldValidationError } from '@/domain/validation';
+import { type CalendarDate, getLatestAllowedDate, type Instant } from '@/domain/calendarDate';
+import { idSchema, optionalInstantSchema } from '@/domain/fieldSchemas';
 import { strings } from '@/i18n';
-import { getProblemMessage } from '@/i18n/getIssueMessage';
 
 import { addDeadlineKinds } from './addDeadlineKinds';
+import { checkDateLimit } from './checkDateLimit';
 import {
   type IncomingRecord,
   isJsonObject,
@@ -23,7 +22,7 @@ import {
   type RecordSource,
 } from './incomingRecord';
 import { createProgressCounter, type TaskOptions } from './progress';
-import { createFieldError, describeRecord, parseRecord, quoteValue } from './recordErrors';
+import { describeRecord, parseRecord, quoteValue } from './recordErrors';
 import { TransferError } from './TransferError';
 
 const PROGRESS_INTERVAL = 200;
@@ -34,10 +33,12 @@ const metadataShape = {
   createdAt: optionalInstantSchema,
   updatedAt: optionalInstantSchema,
 };
-const elementSchemas = mapCollections((collection) => {
+
+/** Compiling makes validation several times faster. Where it is not possible, zod interprets. */
+function compileElementSchema(collection: Collection): z.ZodObject {
   const schema: z.ZodObject = COLLECTION_SCHEMAS[collection];
-  return schema.safeExtend(metadataShape);
-});
+  return z.compile(schema.safeExtend(metadataShape));
+}
 
 /** Checks everything that does not depend on the database. Throws `TransferError`. */
 export async function parseArchive(
@@ -49,20 +50,22 @@ export async function parseArchive(
   const exportedAt = parseExportedAt(document);
   const sources = COLLECTIONS.flatMap((collection) => listSources(document, collection));
   addDeadlineKinds(sources);
+  const schemas = mapCollections(compileElementSchema);
+  const latestDate = getLatestAllowedDate(today);
 
   const advanceProgress = createProgressCounter(sources.length, options);
   const collections = mapCollections((): IncomingRecord[] => []);
   const deletedElements: RecordSource[] = [];
   const sourcesById = new Map<string, RecordSource>();
 
-  for (const [index, source] of sources.entries()) {
-    if (index % PROGRESS_INTERVAL === 0) await advanceProgress(PROGRESS_INTERVAL);
+  for (const [position, source] of sources.entries()) {
+    if (position % PROGRESS_INTERVAL === 0) await advanceProgress(PROGRESS_INTERVAL);
     if (source.json.deletedAt) {
       deletedElements.push(source);
       continue;
     }
-    const record = parseElement(source, exportedAt ?? now);
-    checkDateLimit(source, record, today);
+    const record = parseElement(schemas[source.collection], source, exportedAt ?? now);
+    checkDateLimit(source, record, latestDate);
     const duplicate = sourcesById.get(record.id);
     if (duplicate) {
       throw new TransferError(
@@ -70,7 +73,8 @@ export async function parseArchive(
       );
     }
     sourcesById.set(record.id, source);
-    collections[source.collection].push({ ...source, record });
+    const { collection, index, json } = source;
+    collections[collection].push({ collection, index, json, record });
   }
   return { exportedAt, collections: collections as ParsedArchive['collections'], deletedElements };
 }
@@ -117,18 +121,13 @@ function listSources(document: JsonObject, collection: Collection): RecordSource
   });
 }
 
-function checkDateLimit(source: RecordSource, record: ArchiveRecord, today: CalendarDate): void {
-  try {
-    assertDatesWithinLimit(record, today);
-  } catch (error) {
-    if (!(error instanceof FieldValidationError)) throw error;
-    throw createFieldError(source, error.field, getProblemMessage(error.problem));
-  }
-}
-
 /** A record without timestamps is known to have had its values when the file was exported. */
-function parseElement(source: RecordSource, exportedAt: Instant): ArchiveRecord {
-  const record = parseRecord(elementSchemas[source.collection], source.json, source);
+function parseElement(
+  schema: z.ZodObject,
+  source: RecordSource,
+  exportedAt: Instant,
+): ArchiveRecord {
+  const record = parseRecord(schema, source.json, source);
   record.updatedAt ??= exportedAt;
   record.createdAt ??= record.addedAt ?? record.updatedAt;
   return record as unknown as ArchiveRecord;

@@ -1,5 +1,4 @@
 import { type LocalVersions, readLocalVersions } from '@/database/archiveImport';
-import { selectFields } from '@/database/archiveTables';
 import type { Session } from '@/database/database';
 import {
   type ArchiveCollections,
@@ -7,7 +6,6 @@ import {
   clearDanglingLinks,
   COLLECTION_BY_RECORD_TYPE,
   COLLECTIONS,
-  listArchivedFields,
   mapCollections,
 } from '@/domain/archive';
 import { RECORD_TYPES, type RecordType } from '@/domain/record';
@@ -63,22 +61,6 @@ function countOutcomes(classification: Classification, local: LocalVersions): Ou
   return counts;
 }
 
-/** A reminder that was removed and set again has a new id, but must not fire twice. */
-async function omitDuplicateReminders(session: Session, reminders: ArchiveRecord<'reminders'>[]) {
-  type Reminder = (typeof reminders)[number];
-  const getKey = ({ ownerId, deadlineKind, leadDays }: Reminder) =>
-    `${ownerId} ${deadlineKind} ${leadDays}`;
-
-  const fields = listArchivedFields('reminders');
-  const localReminders = await selectFields<Reminder>(session, 'reminders', fields);
-  const idsByKey = new Map(localReminders.map((reminder) => [getKey(reminder), reminder.id]));
-  return reminders.filter((reminder) => {
-    const key = getKey(reminder);
-    if (!idsByKey.has(key)) idsByKey.set(key, reminder.id);
-    return idsByKey.get(key) === reminder.id;
-  });
-}
-
 /** Works out what an import would change, and changes nothing. Throws `TransferError`. */
 export async function planImport(session: Session, archive: ParsedArchive): Promise<ImportPlan> {
   const local = await readLocalVersions(session);
@@ -93,7 +75,6 @@ export async function planImport(session: Session, archive: ParsedArchive): Prom
   const writes = mergedRecords as ArchiveCollections;
   const history = await planHistory(session, archive, classification, writes);
   writes.statusChanges = history.changes;
-  writes.reminders = await omitDuplicateReminders(session, writes.reminders);
   clearDanglingLinks(writes, (name, id) => comparisons[name].has(id) || local[name].has(id));
 
   return {

@@ -51,8 +51,9 @@ export function parseRecord<Output>(
   value: unknown,
   source: RecordSource,
 ): Output {
-  const result = schema.safeParse(value, { error: getIssueHint });
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
+  // Parsed again for the message, because passing an error map slows down every valid record.
+  const issue = schema.safeParse(value, { error: getIssueHint }).error?.issues[0];
   throw createFieldError(source, String(issue?.path[0]), issue?.message ?? '');
 }

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Share from 'lucide-react-native/icons/share';
+import { StyleSheet } from 'react-native';
 
 import { strings } from '@/i18n';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
+import { spacing } from '@/ui/tokens';
 
 import { useBackupStatus } from './useBackupStatus';
 
@@ -18,7 +20,7 @@ export function BackupSettingRows() {
         subtitle={strings.backup.exportRowDetail}
         onPress={() => router.push('/export')}
       />
-      <Divider />
+      <Divider style={styles.divider} />
       <ListRow
         icon={HardDriveDownload}
         tone={status.hasBackup ? 'primary' : 'warning'}
@@ -29,3 +31,5 @@ export function BackupSettingRows() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ divider: { marginHorizontal: spacing.lg } });

@@ -3,16 +3,17 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Session } from '@/database/database';
 import { listTreatments } from '@/database/treatments';
 import { FailureBanner } from '@/features/archive/FailureBanner';
 import { useDependencies } from '@/features/common/DependenciesContext';
+import { listTreatmentOptions } from '@/features/common/listOptions';
+import { QueryScreen } from '@/features/common/QueryScreen';
 import { navigateBack } from '@/features/common/routes';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { ErrorState } from '@/ui/ErrorState';
-import { LoadingState } from '@/ui/LoadingState';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { SelectField } from '@/ui/SelectField';
@@ -25,36 +26,41 @@ import { MarkdownPreview } from './MarkdownPreview';
 const ALL_RECORDS = 'all';
 const text = strings.export;
 
+async function loadMarkdown(session: Session, scope: string) {
+  const treatments = await listTreatments(session);
+  const treatment = treatments.find(({ id }) => id === scope);
+  return { treatments, treatment, blocks: await createMarkdownBlocks(session, treatment?.id) };
+}
+
 export function MarkdownScreen({ initialTreatmentId }: { initialTreatmentId?: string }) {
-  const dependencies = useDependencies();
   const [scope, setScope] = useState(initialTreatmentId ?? ALL_RECORDS);
-  const query = useDatabaseQuery(['markdown', scope], async (session) => {
-    const treatments = await listTreatments(session);
-    const treatment = treatments.find(({ id }) => id === scope);
-    return { treatments, treatment, blocks: await createMarkdownBlocks(session, treatment?.id) };
-  });
+  const query = useDatabaseQuery(['markdown', scope], (session) => loadMarkdown(session, scope));
+
+  return (
+    <QueryScreen query={query} title={text.markdown}>
+      {(markdown) => <MarkdownContent {...markdown} onChangeScope={setScope} />}
+    </QueryScreen>
+  );
+}
+
+interface ContentProps extends Awaited<ReturnType<typeof loadMarkdown>> {
+  onChangeScope: (scope: string) => void;
+}
+
+function MarkdownContent({ treatments, treatment, blocks, onChangeScope }: ContentProps) {
+  const dependencies = useDependencies();
   const sharing = useMutation({
-    mutationFn: ({ blocks, treatment }: NonNullable<typeof query.data>) =>
-      shareMarkdown(dependencies, blocks, treatment?.name),
+    mutationFn: () => shareMarkdown(dependencies, blocks, treatment?.name),
   });
   const header = <ScreenHeader title={text.markdown} onBack={navigateBack} />;
-  const content = query.data;
 
-  if (!content || content.treatments.length === 0) {
+  if (treatments.length === 0) {
     return (
       <Screen header={header}>
-        {query.isPending && <LoadingState />}
-        {query.isError && <ErrorState onRetry={query.refetch} />}
-        {query.isSuccess && <EmptyState title={text.emptyTitle} message={text.emptyMessage} />}
+        <EmptyState title={text.emptyTitle} message={text.emptyMessage} />
       </Screen>
     );
   }
-
-  const treatmentOptions = content.treatments.map(({ id, name, patientName }) => ({
-    value: id,
-    label: name,
-    description: patientName ?? undefined,
-  }));
 
   return (
     <Screen
@@ -65,7 +71,7 @@ export function MarkdownScreen({ initialTreatmentId }: { initialTreatmentId?: st
           icon={Share}
           label={text.shareMarkdown}
           isLoading={sharing.isPending}
-          onPress={() => sharing.mutate(content)}
+          onPress={() => sharing.mutate()}
         />
       }
     >
@@ -77,11 +83,14 @@ export function MarkdownScreen({ initialTreatmentId }: { initialTreatmentId?: st
         />
         <SelectField
           label={text.scope}
-          options={[{ value: ALL_RECORDS, label: text.allRecords }, ...treatmentOptions]}
-          value={content.treatment?.id ?? ALL_RECORDS}
-          onChange={setScope}
+          options={[
+            { value: ALL_RECORDS, label: text.allRecords },
+            ...listTreatmentOptions(treatments),
+          ]}
+          value={treatment?.id ?? ALL_RECORDS}
+          onChange={onChangeScope}
         />
-        <MarkdownPreview blocks={content.blocks} />
+        <MarkdownPreview blocks={blocks} />
       </View>
     </Screen>
   );
