@@ -2,13 +2,15 @@ import type { OpenDeadline } from '@/domain/deadline';
 import { getDeadlineTone } from '@/domain/deadlineTone';
 import { strings } from '@/i18n';
 
+type DaysLeft = Pick<OpenDeadline, 'daysLeft'>;
+
 export const UPCOMING_DAY_COUNT = 60;
 const MAXIMUM_OVERDUE_CARD_COUNT = 2;
 
 const GROUP_TONES = ['error', 'warning', 'neutral'] as const;
 
 /** Returns the sections of the Deadlines tab that have a deadline: overdue, this week, later. */
-export function groupDeadlines(deadlines: OpenDeadline[]) {
+export function groupDeadlines<Deadline extends DaysLeft>(deadlines: Deadline[]) {
   return GROUP_TONES.map((tone) => ({
     key: tone,
     title: strings.deadlines.groups[tone],
@@ -17,7 +19,7 @@ export function groupDeadlines(deadlines: OpenDeadline[]) {
 }
 
 /** Home shows `collapsed` as one card, so that old deadlines do not hide tomorrow's. */
-export function selectUpcomingDeadlines(deadlines: OpenDeadline[]) {
+export function selectUpcomingDeadlines<Deadline extends DaysLeft>(deadlines: Deadline[]) {
   const overdue = deadlines.filter(({ daysLeft }) => daysLeft < 0);
   const upcoming = deadlines.filter(
     ({ daysLeft }) => daysLeft >= 0 && daysLeft <= UPCOMING_DAY_COUNT,
