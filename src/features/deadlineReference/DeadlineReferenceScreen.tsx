@@ -5,6 +5,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PLAN_TYPES, type PlanType } from '@/domain/request';
+import { listOptions } from '@/features/common/listOptions';
 import { navigateBack } from '@/features/common/routes';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
@@ -24,7 +25,7 @@ import { listReferenceSections, REFERENCE_AS_OF } from './referenceEntries';
 const text = strings.deadlineReference;
 const PLAN_OPTIONS = [
   { value: null, label: text.allPlans },
-  ...PLAN_TYPES.map((value) => ({ value, label: strings.labels.planType[value] })),
+  ...listOptions(PLAN_TYPES, strings.labels.planType),
 ];
 
 /** `initialPlanType` is a route parameter, so any other value means all plan types. */

@@ -11,6 +11,7 @@ import { getDeadlineTone } from '@/domain/deadlineTone';
 import { getDeadlinePath } from '@/features/common/getDeadlinePath';
 import { useToday } from '@/features/common/useToday';
 import { strings } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
@@ -63,7 +64,7 @@ export function DeadlineReminderCard({ deadline, reminders, onRemove }: Props) {
         icon={CalendarClock}
         tone={getDeadlineTone(deadline.daysLeft)}
         title={deadlineLabel}
-        subtitle={[deadline.treatmentName, deadline.patientName].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(deadline.treatmentName, deadline.patientName)}
         onPress={() => router.push(getDeadlinePath(deadline))}
       />
       {reminders.map(renderReminder)}

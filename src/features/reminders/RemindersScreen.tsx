@@ -48,7 +48,7 @@ function ReminderList() {
   if (!data) return <LoadingState />;
 
   function removeWithUndo(reminder: OpenReminder) {
-    const undo = { label: strings.reminders.undo, onPress: () => addReminder.mutate(reminder) };
+    const undo = { label: strings.common.undo, onPress: () => addReminder.mutate(reminder) };
     removeReminder.mutate(reminder, {
       onSuccess: () =>
         showSnackbar({

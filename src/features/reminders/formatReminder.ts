@@ -4,10 +4,11 @@ import { type FireTime, REMINDER_TIME } from '@/domain/reminder';
 import { strings } from '@/i18n';
 import { formatShortDate, formatTime } from '@/i18n/formatDate';
 import { getDeadlineTitle } from '@/i18n/formatDeadline';
+import { joinDetails } from '@/i18n/joinDetails';
 
 /** "Appeal deadline · Jan 16" */
 export function formatDeadlineLabel(deadline: OpenDeadline, today: CalendarDate): string {
-  return `${getDeadlineTitle(deadline)} · ${formatShortDate(deadline.dueOn, today)}`;
+  return joinDetails(getDeadlineTitle(deadline), formatShortDate(deadline.dueOn, today));
 }
 
 /** "Jan 13 at 9:00 AM" */

@@ -2,8 +2,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { deleteReminder, type ReminderKey } from '@/database/reminders';
 import { useDependencies } from '@/features/common/DependenciesContext';
+import { getSaveErrorMessage } from '@/features/common/getSaveErrorMessage';
 import { LOCAL_QUERY_KEY } from '@/features/common/localQueryKey';
-import { strings } from '@/i18n';
+import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 
 import { loadReminderOverview } from './loadReminderOverview';
@@ -21,7 +22,7 @@ function useReminderMutation<Variables>(mutationFn: (variables: Variables) => Pr
   const showSnackbar = useSnackbar();
   return useMutation({
     mutationFn,
-    onError: () => showSnackbar({ message: strings.reminders.saveFailed }),
+    onError: (error) => showSnackbar({ message: getSaveErrorMessage(error) }),
   });
 }
 
@@ -31,10 +32,7 @@ export function useAddReminder() {
 }
 
 export function useRemoveReminder() {
-  const { database } = useDependencies();
-  return useReminderMutation((key: ReminderKey) =>
-    database.write((session) => deleteReminder(session, key)),
-  );
+  return useDatabaseMutation(deleteReminder);
 }
 
 export function useSetRemindersEnabled() {

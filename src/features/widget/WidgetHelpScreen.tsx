@@ -3,11 +3,10 @@ import { Platform } from 'react-native';
 
 import { useDependencies } from '@/features/common/DependenciesContext';
 import { LOCAL_QUERY_KEY } from '@/features/common/localQueryKey';
+import { QueryScreen } from '@/features/common/QueryScreen';
 import { navigateBack } from '@/features/common/routes';
 import { useSettings, useUpdateSettings } from '@/features/common/useSettings';
 import { strings } from '@/i18n';
-import { ErrorState } from '@/ui/ErrorState';
-import { LoadingState } from '@/ui/LoadingState';
 import { RowGroup } from '@/ui/RowGroup';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
@@ -16,7 +15,7 @@ import { useSnackbar } from '@/ui/SnackbarProvider';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
 
-import { buildWidgetContent } from './buildWidgetSnapshot';
+import { buildWidgetContent, type WidgetInput } from './buildWidgetSnapshot';
 import { loadWidgetInput } from './loadWidgetInput';
 import { WidgetPreview } from './WidgetPreview';
 import { WidgetSteps } from './WidgetSteps';
@@ -25,46 +24,44 @@ const { help } = strings.widget;
 const platform = Platform.OS === 'android' ? 'android' : 'ios';
 
 export function WidgetHelpScreen() {
-  return (
-    <Screen header={<ScreenHeader title={help.title} onBack={navigateBack} />}>
-      <WidgetHelp />
-    </Screen>
-  );
-}
-
-function WidgetHelp() {
   const dependencies = useDependencies();
-  const { widgetShowsTreatmentNames } = useSettings();
-  const updateSettings = useUpdateSettings();
-  const showSnackbar = useSnackbar();
-  const { data, isError, refetch } = useQuery({
+  const query = useQuery({
     queryKey: [LOCAL_QUERY_KEY, 'widget'],
     queryFn: () => loadWidgetInput(dependencies),
   });
 
-  if (isError) return <ErrorState onRetry={refetch} />;
-  if (!data) return <LoadingState />;
+  return (
+    <QueryScreen query={query} title={help.title}>
+      {(input) => <WidgetHelp input={input} />}
+    </QueryScreen>
+  );
+}
+
+function WidgetHelp({ input }: { input: WidgetInput }) {
+  const { widgetShowsTreatmentNames } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const showSnackbar = useSnackbar();
 
   function setShowsTreatmentNames(isEnabled: boolean) {
     updateSettings.mutate(
       { widgetShowsTreatmentNames: isEnabled },
-      { onError: () => showSnackbar({ message: help.saveFailed }) },
+      { onError: () => showSnackbar({ message: strings.common.saveFailed }) },
     );
   }
 
   return (
-    <>
+    <Screen header={<ScreenHeader title={help.title} onBack={navigateBack} />}>
       <Section title={help.previewTitle}>
-        <WidgetPreview content={buildWidgetContent(data)} />
+        <WidgetPreview content={buildWidgetContent(input)} />
         <Text variant="secondary">
-          {data.isLockEnabled ? help.lockedCaption : help.previewCaption}
+          {input.isLockEnabled ? help.lockedCaption : help.previewCaption}
         </Text>
       </Section>
       <Section title={help.privacyTitle}>
         <RowGroup>
           <SwitchRow
             title={help.namesTitle}
-            subtitle={data.isLockEnabled ? help.namesLockedSubtitle : undefined}
+            subtitle={input.isLockEnabled ? help.namesLockedSubtitle : undefined}
             value={widgetShowsTreatmentNames}
             onChange={setShowsTreatmentNames}
           />
@@ -74,6 +71,6 @@ function WidgetHelp() {
       <Section title={help.stepsTitle}>
         <WidgetSteps steps={help.steps[platform]} />
       </Section>
-    </>
+    </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { getDeadlinePath } from '@/features/common/getDeadlinePath';
 import { strings } from '@/i18n';
 import { formatShortDate } from '@/i18n/formatDate';
 import { getDaysLeftLabel, getDeadlineTitle } from '@/i18n/formatDeadline';
+import { joinDetails } from '@/i18n/joinDetails';
 import {
   DEADLINES_URL,
   getAppUrl,
@@ -50,7 +51,7 @@ export function buildWidgetContent(input: WidgetInput, dayOffset = 0): WidgetCon
     const dueOn = formatShortDate(deadline.dueOn, date);
     return {
       title: getDeadlineTitle(deadline),
-      detail: input.showsTreatmentNames ? `${dueOn} · ${deadline.treatmentName}` : dueOn,
+      detail: input.showsTreatmentNames ? joinDetails(dueOn, deadline.treatmentName) : dueOn,
       badge: getDaysLeftLabel(deadline.daysLeft - dayOffset),
       tone: getDeadlineTone(deadline.daysLeft - dayOffset),
       url: getAppUrl(getDeadlinePath(deadline)),

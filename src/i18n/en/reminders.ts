@@ -8,7 +8,6 @@ export const remindersStrings = {
   switchSubtitle: (time: string) => `At ${time}, with no names in them`,
   listRowTitle: 'Your reminders',
   reminderCount: (count: number) => (count === 0 ? 'None set' : `${count} set`),
-  notificationsBlocked: 'Notifications are not allowed',
 
   setReminder: 'Set reminder',
   setReminderFor: (deadline: string) => `Set reminder for ${deadline}`,
@@ -30,8 +29,6 @@ export const remindersStrings = {
   removeReminder: (leadTime: string, deadline: string) =>
     `Remove reminder: ${leadTime}, ${deadline}`,
   removed: 'Reminder removed',
-  undo: 'Undo',
-  saveFailed: 'That change was not saved. Try again.',
   becameInactive: (count: number) =>
     count === 1
       ? 'A reminder is now inactive: with the new date, its time has passed.'

@@ -21,7 +21,6 @@ export const widgetStrings = {
       android:
         'Anyone who sees your home screen can read them, and other apps on this phone can read the widget’s picture.',
     },
-    saveFailed: 'That change was not saved. Try again.',
     stepsTitle: 'Add it to your home screen',
     steps: {
       ios: [
@@ -39,7 +38,7 @@ export const widgetStrings = {
 
   notFound: {
     title: 'This page is not here',
-    message: 'The link may be out of date. Your records are on the timeline.',
-    action: 'Go to timeline',
+    message: 'The link may be out of date. Your records are on the Timeline.',
+    action: 'Go to Timeline',
   },
 };

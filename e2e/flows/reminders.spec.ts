@@ -1,0 +1,38 @@
+import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
+import { setReminders } from '../support/reminderSteps';
+import { expect, test } from '../support/test';
+
+const REQUEST_PATH = `/request/${SAMPLE_IDS.adalimumabRequest}`;
+
+test('a refused reminder becomes active once permission is granted', async ({ app, page }) => {
+  await app.open(REQUEST_PATH, { hasSampleRecords: true, modes: { notifications: 'refuse' } });
+  await setReminders(page, '3 days before');
+  await app.navigate('/reminders');
+  await expect(page.getByText('Inactive', { exact: true })).toBeVisible();
+
+  await app.setMode('notifications', 'granted');
+  await app.sendToBackground(5);
+
+  await expect(page.getByText('Inactive', { exact: true })).toBeHidden();
+  await expect(page.getByText('Notifications are not allowed')).toBeHidden();
+});
+
+test('Undo brings back a removed reminder', async ({ app, page }) => {
+  await app.open(REQUEST_PATH, { hasSampleRecords: true });
+  await setReminders(page, '3 days before');
+  await app.navigate('/reminders');
+  await page.getByRole('button', { name: /^Remove reminder/ }).click();
+  await expect(page.getByText('No reminders yet')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByText('Jan 13 at 9:00 AM')).toBeVisible();
+});
+
+test('the empty list leads to the Deadlines tab', async ({ app, page }) => {
+  await app.open('/reminders');
+
+  await page.getByRole('button', { name: 'See deadlines' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Deadlines', exact: true })).toBeVisible();
+});

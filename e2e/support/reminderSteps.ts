@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+import { expect } from './test';
+
+/** Opens the reminder sheet from the menu of the request that is showing. */
+export async function openReminderSheet(page: Page) {
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('button', { name: 'Set reminder', exact: true }).click();
+  await expect(page.getByRole('dialog', { name: 'Set reminder' })).toBeVisible();
+}
+
+export async function checkLeadTimes(page: Page, ...names: string[]) {
+  for (const name of names) {
+    const checkbox = page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
+    await checkbox.click();
+    await expect(checkbox).toBeChecked();
+  }
+}
+
+export async function setReminders(page: Page, ...leadTimeNames: string[]) {
+  await openReminderSheet(page);
+  await checkLeadTimes(page, ...leadTimeNames);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
