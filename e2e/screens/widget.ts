@@ -13,7 +13,7 @@ defineScreens('widget', {
   'long-content': async ({ app, page }) => {
     await app.open('/settings/widget', { hasLongContentRecords: true });
     await page.getByRole('switch', { name: 'Show treatment names' }).click();
-    await expect(page.getByText(' · ').first()).toBeVisible();
+    await expect(page.getByText(' · ').filter({ visible: true }).first()).toBeVisible();
   },
   'lock-on': async ({ app, page }) => {
     await app.open('/settings/widget', { hasSampleRecords: true, modes: { lockFlagStore: 'on' } });

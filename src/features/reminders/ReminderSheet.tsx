@@ -44,7 +44,7 @@ function ReminderChoices({ deadlines }: Pick<Props, 'deadlines'>) {
     deadlines.find(({ daysLeft }) => daysLeft >= 0) ??
     deadlines[0];
 
-  if (!deadline) return <Text color="textSecondary">{strings.reminders.noDeadlines}</Text>;
+  if (!deadline) return null;
   if (isError) return <ErrorState onRetry={refetch} />;
   if (!data) return <LoadingState />;
 

@@ -5,7 +5,7 @@ export const remindersStrings = {
   notificationBody: (daysLeftLabel: string) => `${daysLeftLabel}. Open Onrecord for the details.`,
 
   switchTitle: 'Deadline reminders',
-  switchSubtitle: (time: string) => `At ${time}, with no names in them`,
+  switchSubtitle: (time: string) => `Sent at ${time}`,
   listRowTitle: 'Your reminders',
   reminderCount: (count: number) => (count === 0 ? 'None set' : `${count} set`),
 
@@ -14,9 +14,8 @@ export const remindersStrings = {
   changeRemindersFor: (deadline: string) => `Change reminders for ${deadline}`,
   changeInactiveRemindersFor: (deadline: string) => `Change inactive reminders for ${deadline}`,
   deadlineChoice: 'Deadline',
-  noDeadlines: 'There is no open deadline to remind you of. Add a due date first.',
   firstReminderHint: 'Choose one or more. The first one turns reminders on.',
-  privacyHint: 'A reminder shows the kind of deadline and its date, never a name.',
+  privacyHint: 'Notifications show no treatment, person or insurer.',
   done: 'Done',
   leadTime(leadDays: number) {
     if (leadDays === 0) return 'On the day';
