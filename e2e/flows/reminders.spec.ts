@@ -8,12 +8,12 @@ test('a refused reminder becomes active once permission is granted', async ({ ap
   await app.open(REQUEST_PATH, { hasSampleRecords: true, modes: { notifications: 'refuse' } });
   await setReminders(page, '3 days before');
   await app.navigate('/reminders');
-  await expect(page.getByText('Inactive', { exact: true })).toBeVisible();
+  await expect(page.getByText('Inactive · Jan 13')).toBeVisible();
 
   await app.setMode('notifications', 'granted');
   await app.sendToBackground(5);
 
-  await expect(page.getByText('Inactive', { exact: true })).toBeHidden();
+  await expect(page.getByText('Inactive · Jan 13')).toBeHidden();
   await expect(page.getByText('Notifications are not allowed')).toBeHidden();
 });
 

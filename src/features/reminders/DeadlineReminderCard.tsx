@@ -11,6 +11,8 @@ import { getDeadlineTone } from '@/domain/deadlineTone';
 import { getDeadlinePath } from '@/features/common/getDeadlinePath';
 import { useToday } from '@/features/common/useToday';
 import { strings } from '@/i18n';
+import { formatShortDate } from '@/i18n/formatDate';
+import { getDeadlineTitle } from '@/i18n/formatDeadline';
 import { joinDetails } from '@/i18n/joinDetails';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -35,8 +37,10 @@ export function DeadlineReminderCard({ deadline, reminders, onRemove }: Props) {
       <ListRow
         key={reminder.id}
         title={leadTime}
-        value={reminder.active ? null : strings.reminders.inactive}
-        subtitle={formatFireTime(reminder, today)}
+        subtitle={joinDetails(
+          reminder.active ? null : strings.reminders.inactive,
+          formatFireTime(reminder, today),
+        )}
         leading={
           <View style={styles.bell}>
             <Icon
@@ -63,8 +67,12 @@ export function DeadlineReminderCard({ deadline, reminders, onRemove }: Props) {
       <ListRow
         icon={CalendarClock}
         tone={getDeadlineTone(deadline.daysLeft)}
-        title={deadlineLabel}
-        subtitle={joinDetails(deadline.treatmentName, deadline.patientName)}
+        title={getDeadlineTitle(deadline)}
+        subtitle={joinDetails(
+          formatShortDate(deadline.dueOn, today),
+          deadline.treatmentName,
+          deadline.patientName,
+        )}
         onPress={() => router.push(getDeadlinePath(deadline))}
       />
       {reminders.map(renderReminder)}

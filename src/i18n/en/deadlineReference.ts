@@ -6,7 +6,7 @@ export const deadlineReferenceStrings = {
     'These common limits are for guidance only. Your plan or state may set different ones.',
   planTypeLabel: 'Plan type',
   allPlans: 'All plan types',
-  search: 'Search appeal, urgent, complaint',
+  search: 'Search the reference',
   actors: { patient: 'Your time to act', plan: 'Their time to answer' },
   source: (sourceLabel: string) => `Source: ${sourceLabel}`,
   noResults: { title: 'Nothing matches', message: 'Try fewer words, or different ones.' },
