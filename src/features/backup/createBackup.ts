@@ -46,6 +46,7 @@ export async function createBackup(
 ): Promise<Backup> {
   const { clock, fileStore, keyValueStore } = dependencies;
   const now = clock.getNow();
+  options.onProgress?.(0);
   const { archiveBytes, files, missingFileCount } = await readBackupContent(dependencies);
   const byteCount = files.reduce((total, { size }) => total + size, archiveBytes.length);
   await assertFreeSpace(fileStore, byteCount);
