@@ -36,7 +36,7 @@ export function Banner({ tone = 'primary', title, message, icon, action, trailin
         ) : null}
         {action && (
           <View style={styles.action}>
-            <TextLink {...action} color="textPrimary" />
+            <TextLink {...action} />
           </View>
         )}
       </View>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from './Button';
@@ -7,6 +8,10 @@ import { Text } from './Text';
 import type { Action } from './TextLink';
 import { useColors } from './ThemeProvider';
 import { radius, spacing, toneColors, type Tone } from './tokens';
+
+/** Narrow phones are short too, and the action must stay visible on them. */
+const COMPACT_WIDTH = 330;
+const COMPACT_ILLUSTRATION_WIDTH = 120;
 
 interface Props {
   title: string;
@@ -19,16 +24,20 @@ interface Props {
 
 export function EmptyState({ title, message, icon, tone = 'primary', action }: Props) {
   const colors = useColors();
+  const [isCompact, setIsCompact] = useState(false);
   const { foreground, background } = toneColors[tone];
 
   return (
-    <View style={styles.container}>
+    <View
+      onLayout={(event) => setIsCompact(event.nativeEvent.layout.width < COMPACT_WIDTH)}
+      style={[styles.container, isCompact && styles.compactContainer]}
+    >
       {icon ? (
         <View style={[styles.iconTile, { backgroundColor: colors[background] }]}>
           <Icon icon={icon} color={foreground} size={32} />
         </View>
       ) : (
-        <PaperIllustration />
+        <PaperIllustration width={isCompact ? COMPACT_ILLUSTRATION_WIDTH : undefined} />
       )}
       <View style={styles.text}>
         <Text variant="formTitle" role="heading" isCentered>
@@ -53,6 +62,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.page,
   },
+  compactContainer: { gap: spacing.lg, padding: spacing.sm },
   iconTile: { padding: spacing.page, borderRadius: radius.sheet },
   text: { maxWidth: 300, gap: spacing.sm },
   button: { minWidth: 236 },

@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { spacing } from './tokens';
 
+/** A longer title is set smaller, so that it leaves room for the content. */
+const LONG_TITLE_LENGTH = 40;
+
 interface Props {
   title: string;
   eyebrow?: string | null;
@@ -20,7 +23,11 @@ export function HeroTitle({ title, eyebrow, subtitle, badge }: Props) {
         </Text>
       ) : null}
       <View style={styles.titleLine}>
-        <Text variant="screenTitle" role="heading" style={styles.title}>
+        <Text
+          variant={title.length > LONG_TITLE_LENGTH ? 'formTitle' : 'screenTitle'}
+          role="heading"
+          style={styles.title}
+        >
           {title}
         </Text>
         {badge}
