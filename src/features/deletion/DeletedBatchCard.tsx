@@ -1,11 +1,11 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import FileText from 'lucide-react-native/icons/file-text';
 import Hash from 'lucide-react-native/icons/hash';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import Pill from 'lucide-react-native/icons/pill';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Scale from 'lucide-react-native/icons/scale';
+import Send from 'lucide-react-native/icons/send';
 import { StyleSheet, View } from 'react-native';
 
 import type { DeletedBatch } from '@/database/deletionList';
@@ -23,8 +23,8 @@ import { getBatchSubtitle, getRecordTitle } from './batchPresentation';
 import { SwipeActionRow } from './SwipeActionRow';
 
 const RECORD_ICONS: Record<RecordType, IconComponent> = {
-  treatment: HeartPulse,
-  request: FileText,
+  treatment: Pill,
+  request: Send,
   denial: CircleX,
   case: Scale,
   communication: MessageSquare,

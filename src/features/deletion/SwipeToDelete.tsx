@@ -17,7 +17,7 @@ interface Props {
 
 export function SwipeToDelete({ recordType, id, children }: Props) {
   const deleteRecord = useDeleteRecord();
-  const label = strings.deletion.delete;
+  const label = strings.common.delete;
   const handleDelete = () => void deleteRecord(recordType, id);
 
   return (

@@ -1,5 +1,6 @@
 import type { DeletedBatch, TypedRecord } from '@/database/deletionList';
 import { strings } from '@/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 export function getRecordTitle({ recordType, row }: TypedRecord): string {
   switch (recordType) {
@@ -23,12 +24,11 @@ export function getRecordTitle({ recordType, row }: TypedRecord): string {
 /** The record type, then its treatment or, for a treatment, its patient. */
 export function getBatchSubtitle({ root, ancestors }: DeletedBatch): string {
   const treatment = ancestors.at(-1);
-  const parts = [
+  return joinDetails(
     strings.labels.recordType[root.recordType],
     treatment && getRecordTitle(treatment),
-    root.recordType === 'treatment' && root.row.patientName,
-  ];
-  return parts.filter(Boolean).join(' · ');
+    root.recordType === 'treatment' ? root.row.patientName : null,
+  );
 }
 
 /** Returns the batches that restoring `batch` also restores. */

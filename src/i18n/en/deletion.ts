@@ -21,10 +21,8 @@ function joinWords(words: string[]): string {
 }
 
 export const deletionStrings = {
-  delete: 'Delete',
   deleted: (recordName: string) => `${recordName} deleted`,
   deleteFailed: 'That could not be deleted. Nothing was changed.',
-  undo: 'Undo',
   filesRemain: 'Deleted. Some files will be removed the next time Onrecord starts.',
 
   recentlyDeleted: {

@@ -1,0 +1,22 @@
+import { expect, test } from '../support/test';
+
+test('a purchase at the treatment cap continues to the form', async ({ app, page }) => {
+  await app.open('/treatments', { hasSampleRecords: true });
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByRole('button', { name: /^Treatment/ }).click();
+  await expect(page.getByText('You have used the free plan’s one treatment.')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Get Lifetime' }).click();
+
+  await expect(page.getByRole('button', { name: 'Save treatment' })).toBeVisible();
+});
+
+test('typed text survives the Pro page', async ({ app, page }) => {
+  await app.open('/treatment/new', { hasSampleRecords: true });
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Infliximab');
+  await page.getByRole('button', { name: 'Save treatment' }).click();
+
+  await page.getByRole('button', { name: 'Get Lifetime' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Name', exact: true })).toHaveValue('Infliximab');
+});
