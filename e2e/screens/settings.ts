@@ -8,7 +8,7 @@ defineScreens('settings', {
   },
   async pro({ app, page }) {
     await app.open('/settings', { isPro: true });
-    await expect(page.getByText('Active')).toBeVisible();
+    await expect(page.getByText('Lifetime')).toBeVisible();
   },
   async appearance({ app, page }) {
     await app.open('/settings');

@@ -16,6 +16,7 @@ import { Badge } from '@/ui/Badge';
 import type { IconComponent } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
+import { Text } from '@/ui/Text';
 import { TextLink } from '@/ui/TextLink';
 import { spacing } from '@/ui/tokens';
 
@@ -38,15 +39,10 @@ interface Props {
   onPurge: () => void;
 }
 
-function getBatchDetail({ root, descendantCounts }: DeletedBatch): string | null {
-  if (root.recordType === 'communication') return root.row.summary;
-  if (descendantCounts.length === 0) return null;
-  return strings.deletion.recentlyDeleted.contents(descendantCounts);
-}
-
 export function DeletedBatchCard({ batch, onRestore, onPurge }: Props) {
   const { restore, purge, recentlyDeleted } = strings.deletion;
-  const title = getRecordTitle(batch.root);
+  const { root, descendantCounts } = batch;
+  const title = getRecordTitle(root);
 
   return (
     <SwipeActionRow
@@ -56,9 +52,15 @@ export function DeletedBatchCard({ batch, onRestore, onPurge }: Props) {
         <ListRow
           title={title}
           subtitle={getBatchSubtitle(batch)}
-          detail={getBatchDetail(batch)}
-          icon={RECORD_ICONS[batch.root.recordType]}
-        />
+          detail={root.recordType === 'communication' ? root.row.summary : null}
+          icon={RECORD_ICONS[root.recordType]}
+        >
+          {descendantCounts.length > 0 && (
+            <Text variant="caption" style={styles.contents}>
+              {recentlyDeleted.contents(descendantCounts)}
+            </Text>
+          )}
+        </ListRow>
         <View style={styles.footer}>
           <Badge
             label={recentlyDeleted.daysLeft(batch.daysLeft)}
@@ -84,14 +86,21 @@ export function DeletedBatchCard({ batch, onRestore, onPurge }: Props) {
 }
 
 const styles = StyleSheet.create({
+  contents: { marginTop: spacing.xs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    rowGap: spacing.md,
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.page },
+  actions: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.page,
+  },
 });

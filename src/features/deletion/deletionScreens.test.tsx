@@ -83,7 +83,7 @@ describe('Recently Deleted', () => {
 
     await pressButton('Delete now: Adalimumab');
 
-    expect(await screen.findByText(/includes 1 other item/)).toBeOnTheScreen();
+    expect(await screen.findByText(/including 1 other item/)).toBeOnTheScreen();
   });
 
   it('purges an item after confirmation', async () => {

@@ -14,11 +14,9 @@ export function usePurgeBatches(batches: DeletedBatch[]) {
 
   function purgeOne(batch: DeletedBatch): Promise<void> {
     const childCount = listChildBatches(batch, batches).length;
-    const sentences = [text.message(getRecordTitle(batch.root))];
-    if (childCount > 0) sentences.push(text.earlierItems(childCount));
     const question = {
       title: text.title(batch.root.recordType),
-      message: sentences.join(' '),
+      message: text.message(getRecordTitle(batch.root), childCount),
       confirmLabel: text.action,
     };
     return confirmPurge(question, () => purgeBatches(dependencies, [batch.id]));

@@ -20,15 +20,17 @@ function MainButton({ plans, checkout, exitAction }: Props) {
   if (exitAction) return <Button {...exitAction} />;
   if (plans.isUnreachable) return <Button label={strings.ui.retry} onPress={plans.retry} />;
 
-  const productId = plans.selectedProduct?.id ?? 'lifetime';
+  const product = plans.selectedProduct;
+  // The label repeats the price, because on a small screen the plans are below the fold.
+  const purchaseLabel = product
+    ? strings.pro.products[product.id].action(product.displayPrice)
+    : strings.pro.purchaseWithoutPrice;
   return (
     <Button
-      label={
-        checkout.isPurchasing ? strings.pro.purchasing : strings.pro.products[productId].action
-      }
+      label={checkout.isPurchasing ? strings.pro.purchasing : purchaseLabel}
       isLoading={checkout.isPurchasing}
-      isDisabled={!plans.selectedProduct || checkout.isRestoring}
-      onPress={() => checkout.purchase(productId)}
+      isDisabled={!product || checkout.isRestoring}
+      onPress={() => product && checkout.purchase(product.id)}
     />
   );
 }

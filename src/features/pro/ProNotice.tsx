@@ -26,8 +26,14 @@ const NOTICE_STYLES: Record<NoticeKind, { tone: Tone; icon: IconComponent }> = {
   unverified: { tone: 'warning', icon: WifiOff },
 };
 
-export function ProNotice({ kind }: { kind: NoticeKind }) {
-  const viewRef = useScrollIntoView(kind);
+interface Props {
+  kind: NoticeKind;
+  /** The result of a purchase or a restore, which scrolls into view. */
+  isOutcome: boolean;
+}
+
+export function ProNotice({ kind, isOutcome }: Props) {
+  const viewRef = useScrollIntoView(isOutcome ? kind : undefined);
 
   return (
     <View ref={viewRef} collapsable={false}>

@@ -16,8 +16,7 @@ beforeEach(async () => {
 });
 
 async function buyLifetime(): Promise<void> {
-  await screen.findByText('$39.99');
-  await pressButton('Get Lifetime');
+  await pressButton('Get Lifetime for $39.99');
 }
 
 it('states the renewal terms with the price from the store', async () => {
@@ -39,7 +38,7 @@ it('loads the prices on Retry after the store was unreachable', async () => {
 it('buys the selected plan', async () => {
   await renderApp(app, '/pro');
   await chooseOption(/Monthly/);
-  await pressButton('Subscribe Monthly');
+  await pressButton('Subscribe for $3.99 / month');
   expect(await screen.findByText('Monthly subscription.')).toBeOnTheScreen();
 });
 

@@ -73,10 +73,16 @@ function ProOffer({ params, proState }: { params: ProParams; proState: ProState 
         />
       }
     >
-      {notice && <ProNotice kind={notice} />}
+      {notice && <ProNotice kind={notice} isOutcome={notice === checkout.notice} />}
       <ProBenefits />
       <SubscriptionStatus {...proState} />
-      {!isComplete && <PlanList plans={plans} isDisabled={checkout.isBusy} />}
+      {!isComplete && (
+        <PlanList
+          plans={plans}
+          title={isPro ? strings.pro.switchPlan : null}
+          isDisabled={checkout.isBusy}
+        />
+      )}
     </HeroScreen>
   );
 }

@@ -29,7 +29,6 @@ export function AppearanceRow() {
         title={strings.settings.appearance}
         value={strings.settings.appearances[settings.appearance]}
         icon={SunMoon}
-        tone="primary"
         onPress={sheet.open}
       />
       <OptionSheet

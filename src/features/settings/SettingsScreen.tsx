@@ -25,7 +25,7 @@ import { Text } from '@/ui/Text';
 import { AppearanceRow } from './AppearanceRow';
 
 function LinkRow({ title, icon, href }: { title: string; icon: IconComponent; href: Href }) {
-  return <ListRow title={title} icon={icon} tone="primary" onPress={() => router.push(href)} />;
+  return <ListRow title={title} icon={icon} onPress={() => router.push(href)} />;
 }
 
 export function SettingsScreen() {

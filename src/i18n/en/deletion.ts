@@ -1,6 +1,8 @@
 import { RETENTION_DAYS } from '@/domain/deletion';
 import type { RecordType } from '@/domain/record';
 
+import { deadlinesStrings } from './deadlines';
+
 const RECORD_NOUNS: Record<RecordType, string> = {
   treatment: 'treatment',
   request: 'request',
@@ -11,8 +13,9 @@ const RECORD_NOUNS: Record<RecordType, string> = {
   attachment: 'attachment',
 };
 
+/** A no-break space keeps the count on the line of its noun. */
 function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count}\u00A0${noun}${count === 1 ? '' : 's'}`;
 }
 
 function joinWords(words: string[]): string {
@@ -31,7 +34,7 @@ export const deletionStrings = {
     emptyTitle: 'Nothing here',
     emptyMessage: `Anything you delete stays here for ${RETENTION_DAYS} days, so you can restore it.`,
     daysLeft: (count: number) =>
-      count === 0 ? 'Due to be erased' : `${formatCount(count, 'day')} left`,
+      count === 0 ? 'Due to be erased' : deadlinesStrings.daysLeft(count),
     contents: (counts: { recordType: RecordType; count: number }[]) =>
       `With ${joinWords(counts.map(({ recordType, count }) => formatCount(count, RECORD_NOUNS[recordType])))}`,
     requestTitle: (insurer: string | null) => (insurer ? `Request to ${insurer}` : 'Request'),
@@ -52,10 +55,13 @@ export const deletionStrings = {
     action: 'Delete now',
     actionFor: (title: string) => `Delete now: ${title}`,
     title: (recordType: RecordType) => `Erase this ${RECORD_NOUNS[recordType]}?`,
-    message: (title: string) =>
-      `“${title}” and everything that belongs to it will be erased from this phone. This cannot be undone.`,
-    earlierItems: (count: number) =>
-      `That includes ${formatCount(count, 'other item')} in Recently Deleted.`,
+    message: (title: string, earlierItemCount: number) => {
+      const earlierItems =
+        earlierItemCount > 0
+          ? `, including ${formatCount(earlierItemCount, 'other item')} in this list`
+          : '';
+      return `“${title}” and everything that belongs to it will be erased from this phone${earlierItems}. This cannot be undone.`;
+    },
     done: 'Erased from this phone',
     allAction: 'Delete all now',
     allTitle: 'Erase everything in Recently Deleted?',

@@ -1,11 +1,12 @@
-import { type Cap, FREE_CAPS } from '@/domain/caps';
+import type { Cap } from '@/domain/caps';
 import type { ProductId, ProStatus } from '@/domain/entitlement';
 
+/** `FREE_CAPS` in words. */
 const ALLOWANCES: Record<Cap, string> = {
   treatment: 'one treatment',
   request: 'one request',
-  communication: `${FREE_CAPS.communication} communications`,
-  reference: `${FREE_CAPS.reference} reference numbers`,
+  communication: 'five communications',
+  reference: 'three reference numbers',
 };
 
 export const proStrings = {
@@ -37,23 +38,25 @@ export const proStrings = {
   },
 
   plansLabel: 'Plans',
+  switchPlan: 'Or pay once instead',
   loadingPrices: 'Getting prices from the store',
   products: {
     lifetime: {
       name: 'Lifetime',
       description: 'Pay once',
       price: (price: string) => price,
-      action: 'Get Lifetime',
+      action: (price: string) => `Get Lifetime for ${price}`,
     },
     monthly: {
       name: 'Monthly',
       description: 'Renews until you cancel',
       price: (price: string) => `${price} / month`,
-      action: 'Subscribe Monthly',
+      action: (price: string) => `Subscribe for ${price} / month`,
     },
   } satisfies Record<ProductId, unknown>,
   renewalTerms: (price: string) =>
     `Monthly renews at ${price} each month unless you cancel in your store account at least 24 hours before. Both plans unlock the same features.`,
+  purchaseWithoutPrice: 'Get Pro',
   purchasing: 'Waiting for the store',
   purchased: 'Pro is on',
   continue: 'Continue',
@@ -99,7 +102,7 @@ export const proStrings = {
 
   subscription: {
     manage: 'Manage subscription',
-    renews: 'Renews each month until you cancel',
+    renews: 'Renews until you cancel',
     doesNotRenew: 'Cancelled. Pro stays until the paid month ends.',
     openFailed: 'The store could not be opened. Subscriptions are in your store account.',
     duplicateTitle: 'Cancel your Monthly subscription',

@@ -1,7 +1,6 @@
 export const settingsStrings = {
   title: 'Settings',
   sections: { app: 'App', deadlines: 'Deadlines', records: 'Your records', about: 'About' },
-  proBadge: 'Active',
   appearance: 'Appearance',
   appearances: {
     system: 'System',
