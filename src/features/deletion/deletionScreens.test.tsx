@@ -22,6 +22,12 @@ function deleteByType(recordType: RecordType): Promise<string> {
   return app.database.write((session) => deleteRecord(session, recordType, ids[recordType]));
 }
 
+async function openTreatmentList(): Promise<void> {
+  await renderApp(app);
+  fireEvent.press(await screen.findByRole('tab', { name: 'Treatments' }));
+  await screen.findByText('1 request');
+}
+
 async function runDeleteAction(rowName: RegExp): Promise<void> {
   const row = await screen.findByRole('button', { name: rowName });
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
@@ -31,7 +37,7 @@ describe('deleting', () => {
   it('can be undone above the free cap', async () => {
     await addTreatment(app.database, { name: 'Lumbar MRI' });
     await endPro(app);
-    await renderApp(app, '/treatments');
+    await openTreatmentList();
     await runDeleteAction(/Lumbar MRI/);
     await screen.findByText('1 treatment');
 
@@ -41,8 +47,7 @@ describe('deleting', () => {
   });
 
   it('reports a failure', async () => {
-    await renderApp(app, '/treatments');
-    await screen.findByText('Adalimumab');
+    await openTreatmentList();
     app.databaseFile.failStatementAt(0);
 
     await runDeleteAction(/Adalimumab/);
