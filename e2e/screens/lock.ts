@@ -24,4 +24,8 @@ defineScreens('lock', {
     await app.open('/', { modes: { lockFlagStore: 'on', authenticator: 'no_passcode' } });
     await expectLockScreen(page, 'This phone has no passcode');
   },
+  'setting-unavailable': async ({ app, page }) => {
+    await app.open('/settings', { modes: { authenticator: 'passcode_only' } });
+    await page.getByText('Set up face or fingerprint unlock').scrollIntoViewIfNeeded();
+  },
 });

@@ -11,20 +11,17 @@ import { LockStoreContext } from './LockStoreContext';
 import { PrivacyCover } from './PrivacyCover';
 
 /** Hides `children` while the app is locked. They stay mounted, so that forms keep their state. */
-export function LockGate({
-  isNewDatabase,
-  children,
-}: PropsWithChildren<{ isNewDatabase?: boolean }>) {
+export function LockGate({ children }: PropsWithChildren) {
   const services = useServices();
   const colors = useColors();
   const [lockStore] = useState(() => createLockStore(services));
   const { status, isEnabled, isAppActive, load, handleLifecycleChange } = useStore(lockStore);
-  const { appLifecycle, screenPrivacy, lockFlagStore } = services;
+  const { appLifecycle, screenPrivacy } = services;
 
   useEffect(() => {
-    void Promise.allSettled([isNewDatabase && lockFlagStore.write(false)]).then(load);
+    void load();
     return appLifecycle.subscribe(handleLifecycleChange);
-  }, [appLifecycle, handleLifecycleChange, load, isNewDatabase, lockFlagStore]);
+  }, [appLifecycle, handleLifecycleChange, load]);
 
   useEffect(() => {
     // If the system refuses, `PrivacyCover` still hides the records.
