@@ -21,6 +21,8 @@ async function createImagePdf(images: (string | null)[], layout: PageLayout): Pr
   const document = await PDFDocument.create();
   for (const dataUri of images) {
     const page = document.addPage([layout.width, layout.height]);
+    // A printed page has a content stream even when it is blank.
+    page.pushOperators();
     if (dataUri === null) continue;
     const isPng = dataUri.startsWith('data:image/png');
     const image = await (isPng ? document.embedPng(dataUri) : document.embedJpg(dataUri));

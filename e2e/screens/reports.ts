@@ -72,6 +72,7 @@ defineScreens('reports', {
   },
   async 'evidence-too-large'({ app, page }) {
     await app.open('/reports', SAMPLES);
+    await waitForText(page, 'Annual summary');
     await app.executeSql('UPDATE attachments SET bytes = 48000000');
     await app.navigate(EVIDENCE_PATH);
     await waitForText(page, 'one packet holds 40 MB');

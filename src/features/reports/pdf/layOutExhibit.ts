@@ -28,7 +28,7 @@ function getVisibleBox(page: PDFPage) {
   };
 }
 
-/** `rotation` is the clockwise angle at which a viewer shows the source page. */
+/** `rotation` is the clockwise angle, from 0 to 270, at which a viewer shows the source page. */
 function addRotatedPage(content: PDFEmbeddedPage, rotation: number): void {
   const { degrees } = loadPdfLibrary();
   const isSideways = rotation === 90 || rotation === 270;
@@ -47,7 +47,7 @@ function addRotatedPage(content: PDFEmbeddedPage, rotation: number): void {
 
 /** Resolves with a new document that shows each page of `source`. Modifies `source`. */
 export async function layOutPdfExhibit(source: PDFDocument): Promise<PDFDocument> {
-  const { PDFDocument, reduceRotation } = loadPdfLibrary();
+  const { PDFDocument } = loadPdfLibrary();
   const pages = source.getPages();
   refreshFormAppearances(source);
   for (const page of pages) flattenAnnotations(page);
@@ -56,7 +56,8 @@ export async function layOutPdfExhibit(source: PDFDocument): Promise<PDFDocument
   const exhibit = await PDFDocument.create();
   const contents = await exhibit.embedPages(pages, pages.map(getVisibleBox));
   contents.forEach((content, index) => {
-    addRotatedPage(content, reduceRotation(pages[index]?.getRotation().angle));
+    const angle = pages[index]?.getRotation().angle ?? 0;
+    addRotatedPage(content, ((angle % 360) + 360) % 360);
   });
   // Embedding is deferred until a flush, and a damaged page must fail here, not in the packet.
   await exhibit.flush();
