@@ -43,7 +43,7 @@ test('Start over empties a restored draft', async () => {
 test('moving to the background stores the draft at once', async () => {
   const app = await typeTreatmentName();
   await fillField('Notes', 'Every two weeks');
-  act(() => app.appLifecycle.setState('background'));
+  await act(async () => app.appLifecycle.setState('background'));
   expect((await readDraft(app))?.content).toEqual({ name: 'Adalimumab', notes: 'Every two weeks' });
 });
 

@@ -104,10 +104,16 @@ export function useRecordForm<Input extends FieldValues, Fields extends FieldVal
     });
   }
 
+  function resetToInitialValues(): void {
+    // A field that is reset to undefined would keep showing its text.
+    const emptyValues = Object.fromEntries(Object.keys(form.getValues()).map((name) => [name, null]));
+    form.reset({ ...emptyValues, ...initialValues } as DefaultValues<Input>);
+  }
+
   return {
     form,
     isSaving: mutation.isPending,
     submit: () => void form.handleSubmit(saveOnce)(),
-    resetToInitialValues: () => form.reset(initialValues as DefaultValues<Input>),
+    resetToInitialValues,
   };
 }
