@@ -42,7 +42,11 @@ export function DenialActions({ denial, onDelete }: { denial: Denial; onDelete: 
 
   return (
     <View style={styles.links}>
-      <TextLink label={text.attach} onPress={openAttachSheet} />
+      <TextLink
+        label={text.attach}
+        accessibilityLabel={text.attachLabel}
+        onPress={openAttachSheet}
+      />
       <TextLink label={text.more} accessibilityLabel={text.menu} onPress={menu.open} />
       <ActionSheet
         title={text.title}

@@ -9,15 +9,14 @@ import { formatDate, formatShortDate } from '@/i18n/formatDate';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
-import { useColors } from '@/ui/ThemeProvider';
 import { spacing } from '@/ui/tokens';
 
 import { DenialActions } from './DenialActions';
+import { DenialWording } from './DenialWording';
 
 const text = strings.denials;
 
 export function DenialCard({ denial, onDelete }: { denial: Denial; onDelete: () => void }) {
-  const colors = useColors();
   const today = useToday();
   return (
     <Card>
@@ -25,13 +24,7 @@ export function DenialCard({ denial, onDelete }: { denial: Denial; onDelete: () 
         <Text variant="bodyStrong">{strings.labels.denialReason[denial.reasonCategory]}</Text>
         <Text variant="caption">{formatShortDate(denial.decidedOn, today)}</Text>
       </View>
-      {denial.originalWording ? (
-        <View style={[styles.quote, { borderColor: colors.outline }]}>
-          <Text selectable>{denial.originalWording}</Text>
-        </View>
-      ) : (
-        <Text variant="secondary">{text.noWording}</Text>
-      )}
+      <DenialWording wording={denial.originalWording} />
       {denial.appealDeadline && (
         <View style={styles.line}>
           <Text variant="caption">{text.appealBy(formatDate(denial.appealDeadline))}</Text>
@@ -52,5 +45,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  quote: { borderLeftWidth: 3, paddingLeft: spacing.md },
 });

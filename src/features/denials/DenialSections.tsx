@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CircleX from 'lucide-react-native/icons/circle-x';
 
 import type { RequestDetail } from '@/database/requestDetail';
 import { strings } from '@/i18n';
@@ -20,6 +21,7 @@ export function DenialSections({ detail }: { detail: RequestDetail }) {
       isAwaitingDecision && (
         <AddRow
           label={text.add}
+          icon={CircleX}
           onPress={() => router.push(`/denial/new?requestId=${request.id}`)}
         />
       )

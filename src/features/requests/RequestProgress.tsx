@@ -5,13 +5,12 @@ import type { RequestDetail } from '@/database/requestDetail';
 import { useToday } from '@/features/common/useToday';
 import { strings } from '@/i18n';
 import { Text } from '@/ui/Text';
-import { useColors } from '@/ui/ThemeProvider';
-import { radius, spacing } from '@/ui/tokens';
+import { darkColors, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { listProgressSteps, type ProgressStep } from './listProgressSteps';
 
-/** Opens Change status, which has the whole history. */
+/** Stands on the dark header in both themes. Opens Change status, which has the whole history. */
 export function RequestProgress({ detail }: { detail: RequestDetail }) {
   const steps = listProgressSteps(detail, useToday());
   return (
@@ -34,18 +33,23 @@ function Step({
   step: ProgressStep;
   isLast: boolean;
 }) {
-  const colors = useColors();
   const markerStyle =
     marker === 'upcoming'
-      ? { borderColor: colors.textTertiary }
-      : { borderColor: colors[marker], backgroundColor: colors[marker] };
+      ? { borderColor: darkColors.textTertiary }
+      : { borderColor: darkColors[marker], backgroundColor: darkColors[marker] };
   return (
     <View style={styles.step}>
       <View style={styles.track}>
         <View style={[styles.marker, markerStyle]} />
-        {!isLast && <View style={[styles.line, { backgroundColor: colors.textTertiary }]} />}
+        {!isLast && <View style={[styles.line, { backgroundColor: darkColors.textTertiary }]} />}
       </View>
-      <Text variant="label" color="textPrimary" style={styles.text}>
+      <Text
+        variant="label"
+        color="textPrimary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.text}
+      >
         {label}
       </Text>
       <Text variant="caption" color="textSecondary" style={styles.text}>
@@ -56,10 +60,10 @@ function Step({
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  step: { flexGrow: 1, minWidth: '25%' },
+  steps: { flexDirection: 'row' },
+  step: { flex: 1 },
   track: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
   marker: { width: 12, height: 12, borderWidth: 2, borderRadius: radius.full },
   line: { flex: 1, height: 2, marginHorizontal: spacing.xs, opacity: 0.4 },
-  text: { paddingRight: spacing.xs },
+  text: { paddingRight: 2 },
 });

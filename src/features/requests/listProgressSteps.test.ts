@@ -27,11 +27,11 @@ test('a long history shows its latest steps in order', async () => {
   const fixture = await createRequestFixture();
   await addDenial(fixture.database, fixture.requestId);
   await addCase(fixture.database, fixture.requestId, { filedOn: '2026-11-20' });
-  await fixture.changeStatus({ status: 'approved', approvedUntil: '2027-05-31' });
+  await fixture.changeStatus({ status: 'approved', approvedUntil: '2027-11-30' });
   expect(await readSteps(fixture)).toEqual([
     'Denied Nov 12',
     'Appeal Nov 20',
     'Approved Dec 1',
-    'Ends May 31, 2027',
+    'Ends Nov 30, 2027',
   ]);
 });

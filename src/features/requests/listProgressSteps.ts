@@ -1,10 +1,11 @@
 import type { RequestDetail } from '@/database/requestDetail';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { type CalendarDate, countDaysBetween } from '@/domain/calendarDate';
 import type { RecordedStatus } from '@/domain/requestStatus';
 import { strings } from '@/i18n';
-import { formatShortDate } from '@/i18n/formatDate';
+import { formatMonthAndDay, formatShortDate } from '@/i18n/formatDate';
 
 const MAXIMUM_STEP_COUNT = 4;
+const DAYS_WITHOUT_YEAR = 182;
 
 export interface ProgressStep {
   label: string;
@@ -25,6 +26,12 @@ const MARKERS: Partial<Record<RecordedStatus, ProgressStep['marker']>> = {
 
 const text = strings.requests.progress;
 const statusLabels = { ...strings.labels.requestStatus, partially_approved: text.partlyApproved };
+
+/** The row is narrow, and a date within half a year is unambiguous without its year. */
+function formatStepDate(date: CalendarDate, today: CalendarDate): string {
+  const isNear = Math.abs(countDaysBetween(today, date)) <= DAYS_WITHOUT_YEAR;
+  return isNear ? formatMonthAndDay(date) : formatShortDate(date, today);
+}
 
 function listPastSteps({ request, history, appeals }: RequestDetail): PastStep[] {
   const steps: PastStep[] = history
@@ -65,9 +72,9 @@ function listUpcomingSteps(
   });
   const { status, decisionDueOn, approvedUntil } = request;
   const decisionCaption = decisionDueOn
-    ? text.due(formatShortDate(decisionDueOn, today))
+    ? text.due(formatStepDate(decisionDueOn, today))
     : text.notYet;
-  const endCaption = approvedUntil && formatShortDate(approvedUntil, today);
+  const endCaption = approvedUntil && formatStepDate(approvedUntil, today);
 
   switch (status) {
     case 'draft':
@@ -97,7 +104,7 @@ function listUpcomingSteps(
 export function listProgressSteps(detail: RequestDetail, today: CalendarDate): ProgressStep[] {
   const pastSteps = listPastSteps(detail);
   return [
-    ...pastSteps.map(({ date, ...step }) => ({ ...step, caption: formatShortDate(date, today) })),
+    ...pastSteps.map(({ date, ...step }) => ({ ...step, caption: formatStepDate(date, today) })),
     ...listUpcomingSteps(detail, pastSteps.at(-1), today),
   ].slice(-MAXIMUM_STEP_COUNT);
 }

@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useUpdateSettings } from '@/features/common/useSettings';
 import { strings } from '@/i18n';
@@ -14,8 +14,12 @@ import { RowGroup } from '@/ui/RowGroup';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
+// Below this height the illustration would push the privacy and disclaimer cards out of view.
+const MINIMUM_HEIGHT_FOR_ILLUSTRATION = 760;
+
 export function WelcomeScreen() {
   const updateSettings = useUpdateSettings();
+  const isIllustrationShown = useWindowDimensions().height >= MINIMUM_HEIGHT_FOR_ILLUSTRATION;
   const text = strings.welcome;
 
   return (
@@ -25,9 +29,11 @@ export function WelcomeScreen() {
           <Text variant="bodyStrong" color="primary">
             {text.appName}
           </Text>
-          <View style={styles.illustration}>
-            <PaperIllustration width={280} />
-          </View>
+          {isIllustrationShown && (
+            <View style={styles.illustration}>
+              <PaperIllustration width={300} />
+            </View>
+          )}
           <HeroTitle title={text.headline} />
         </View>
       }
@@ -64,7 +70,7 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingTop: spacing.md, gap: 36 },
-  illustration: { alignItems: 'center' },
+  hero: { paddingTop: spacing.md, gap: spacing.md },
+  illustration: { alignItems: 'center', paddingVertical: spacing.xl },
   cards: { gap: 10 },
 });

@@ -20,7 +20,7 @@ export const treatmentsStrings = {
   noRequests: 'No request yet. Add one when it is sent to the plan, or as a draft before that.',
   fields: {
     name: 'Name',
-    namePlaceholder: 'Medication, procedure, device or scan',
+    namePlaceholder: 'As it appears on the letter',
     kind: 'Kind',
     patientName: 'Who it is for',
     patientNameHint: 'Optional. Useful when you keep records for more than one person.',
