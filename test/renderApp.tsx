@@ -38,7 +38,8 @@ export async function renderApp(services: TestServices, initialUrl = '/'): Promi
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export async function chooseOption(name: string | RegExp): Promise<void> {

@@ -5,7 +5,6 @@ import type { Dependencies } from '@/database/dependencies';
 import { createSettingsQuery } from '@/features/common/useSettings';
 import { clearStaleLockFlag } from '@/features/lock/clearStaleLockFlag';
 import type { Services } from '@/services/services';
-import { readSettings } from '@/services/settings';
 
 import { createQueryClient } from './createQueryClient';
 import { runLaunchTasks } from './launchTasks';
@@ -32,10 +31,7 @@ async function launchApp(services: Services, onFailure: (error: unknown) => void
     throw error;
   }
   const queryClient = createQueryClient(dependencies, closeAndFail);
-  queryClient.setQueryData(
-    createSettingsQuery(services.keyValueStore).queryKey,
-    await readSettings(services.keyValueStore),
-  );
+  await queryClient.prefetchQuery(createSettingsQuery(services.keyValueStore));
   return { dependencies, queryClient };
 }
 
