@@ -24,11 +24,27 @@ function normalizeLabels(labels: Record<string, string>): [string, string][] {
   return Object.entries(labels).map(([key, label]) => [key, normalizeSearchText(label)]);
 }
 
+const FREQUENCY_SAMPLE_SIZE = 50;
 const TITLE_LABELS = normalizeLabels(strings.timeline.eventTitles);
 const DENIAL_REASON_LABELS = normalizeLabels(strings.labels.denialReason);
 
+/**
+ * SQLite tests the terms in order and stops at the first that a record lacks. With the rarest term
+ * first, it scans most text once. The frequencies are estimated from the latest communications.
+ */
+async function sortRarestFirst(session: Session, terms: SearchTerm[]): Promise<SearchTerm[]> {
+  if (terms.length < 2) return terms;
+  const [matchCounts = []] = await session.connection.query(
+    `SELECT ${terms.map(() => 'total(instr(search_text, ?) > 0)').join(', ')}
+     FROM (SELECT search_text FROM communications ORDER BY occurred_at DESC LIMIT ?)`,
+    [...terms.map(({ text }) => text), FREQUENCY_SAMPLE_SIZE],
+  );
+  const getMatchCount = (term: SearchTerm) => Number(matchCounts[terms.indexOf(term)]);
+  return [...terms].sort((first, second) => getMatchCount(first) - getMatchCount(second));
+}
+
 export async function resolveSearchTerms(session: Session, query: string): Promise<ResolvedTerm[]> {
-  const terms = parseSearchTerms(query);
+  const terms = await sortRarestFirst(session, parseSearchTerms(query));
   if (terms.length === 0) return [];
 
   const rows = await session.connection.query(

@@ -47,7 +47,7 @@ export interface SearchTerm {
 }
 
 /**
- * Splits `query` into distinct words, longest first, since a longer word rules out more records.
+ * Splits `query` into distinct words, longest first, since a longer word is usually more specific.
  * Punctuation that stands alone counts only in a query that has nothing else.
  */
 export function parseSearchTerms(query: string): SearchTerm[] {

@@ -36,7 +36,10 @@ export function DeadlineCard({ deadline, today }: { deadline: OpenDeadline; toda
           <Text variant="secondary" numberOfLines={1} style={styles.truncated}>
             {deadline.treatmentName}
           </Text>
-          <Text variant="secondary">{`\u00a0· ${formatShortDate(deadline.dueOn, today)}`}</Text>
+          <Text
+            variant="secondary"
+            style={styles.date}
+          >{`\u00a0· ${formatShortDate(deadline.dueOn, today)}`}</Text>
         </View>
       </View>
     </Card>
@@ -71,5 +74,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   dateLine: { flexDirection: 'row', marginTop: 1 },
+  date: { flexShrink: 0 },
   truncated: { flexShrink: 1 },
 });

@@ -26,12 +26,10 @@ export function DeadlineRow({ deadline, today }: { deadline: OpenDeadline; today
         onPress={() => router.push(getDeadlinePath(deadline))}
       >
         <View style={styles.details}>
-          <Text variant="secondary" color="textPrimary" numberOfLines={2}>
-            {deadline.treatmentName}
+          <Text variant="secondary" color="textPrimary" numberOfLines={3}>
+            {joinDetails(deadline.treatmentName, deadline.patientName)}
           </Text>
-          <Text variant="secondary">
-            {joinDetails(deadline.patientName, getDueDateLine(deadline, today))}
-          </Text>
+          <Text variant="secondary">{getDueDateLine(deadline, today)}</Text>
         </View>
       </ListRow>
     </RowGroup>

@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { OpenDeadline } from '@/domain/deadline';
@@ -52,8 +53,12 @@ export function DeadlinesScreen() {
 function DeadlineList({ deadlines }: { deadlines: OpenDeadline[] }) {
   const today = useToday();
   const paddingBottom = useTabBarInset();
+  const listRef = useRef<SectionList<OpenDeadline>>(null);
+  useScrollToTop(listRef);
+
   return (
     <SectionList
+      ref={listRef}
       sections={groupDeadlines(deadlines)}
       keyExtractor={getDeadlineKey}
       renderSectionHeader={({ section }) => (

@@ -7,7 +7,7 @@ import type { TextSegment } from './searchMatches';
 /** Renders inside a `Text`, whose font it inherits. */
 export function HighlightedText({ segments }: { segments: readonly TextSegment[] }) {
   const colors = useColors();
-  const matchStyle = { backgroundColor: colors.warningContainer, color: colors.textPrimary };
+  const matchStyle = { backgroundColor: colors.highlight, color: colors.textPrimary };
 
   return segments.map(({ text, isMatch }, index) =>
     isMatch ? (

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
 import type { TimelineEvent } from '@/domain/timelineEvent';
@@ -25,6 +26,8 @@ function getMonthKey(event: TimelineEvent | undefined) {
 }
 
 export function TimelineList({ query, header, noResults }: Props) {
+  const listRef = useRef<FlatList<TimelineEvent>>(null);
+  useScrollToTop(listRef);
   const paddingBottom = useTabBarInset();
   const hasFailed = query.isError && !query.isFetchNextPageError;
   const { events = [], terms = [] } = hasFailed ? {} : (query.data ?? {});
@@ -48,6 +51,7 @@ export function TimelineList({ query, header, noResults }: Props) {
 
   return (
     <FlatList
+      ref={listRef}
       testID="timeline"
       data={events}
       keyExtractor={({ type, id }) => `${type}:${id}`}

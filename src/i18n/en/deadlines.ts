@@ -19,11 +19,11 @@ export const deadlinesStrings = {
   reminders: 'Reminders',
   reference: {
     title: 'Deadline reference',
-    subtitle: 'Common time limits for each kind of plan',
+    subtitle: 'Common time limits by plan',
   },
   empty: {
     title: 'Nothing is due',
-    message: 'Decision dates, appeal deadlines, follow-ups and approval end dates appear here.',
+    message: 'Due dates for decisions, appeals, follow-ups and renewals appear here.',
   },
   loadFailed: 'Deadlines could not be loaded.',
   openCase: 'View case',
