@@ -20,7 +20,7 @@ test('a swipe restores an item from Recently Deleted', async ({ app, page }) => 
   await expect(page.getByText('Treatment deleted')).toBeVisible();
   await page.goto('/recently-deleted');
 
-  await swipeLeft(page.getByText('Lumbar MRI'));
+  await swipeLeft(page.getByText('With 1 request'));
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
 
   await expect(page.getByText('Nothing here')).toBeVisible();

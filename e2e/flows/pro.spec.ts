@@ -2,7 +2,7 @@ import { expect, test } from '../support/test';
 
 test('a purchase at the treatment cap continues to the form', async ({ app, page }) => {
   await app.open('/treatments', { hasSampleRecords: true });
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByRole('button', { name: 'Add a record' }).click();
   await page.getByRole('button', { name: /^Treatment/ }).click();
   await expect(page.getByText('You have used the free plan’s one treatment.')).toBeVisible();
 

@@ -1,21 +1,17 @@
 import { RETENTION_DAYS } from '@/domain/deletion';
 import type { RecordType } from '@/domain/record';
 
+import { formatCount, RECORD_NOUNS } from './counts';
 import { deadlinesStrings } from './deadlines';
 
-const RECORD_NOUNS: Record<RecordType, string> = {
-  treatment: 'treatment',
-  request: 'request',
-  denial: 'denial',
-  case: 'case',
-  communication: 'communication',
-  reference: 'reference number',
-  attachment: 'attachment',
-};
+interface RecordCount {
+  recordType: RecordType;
+  count: number;
+}
 
 /** A no-break space keeps the count on the line of its noun. */
-function formatCount(count: number, noun: string): string {
-  return `${count}\u00A0${noun}${count === 1 ? '' : 's'}`;
+function formatRecordCount({ recordType, count }: RecordCount): string {
+  return formatCount(count, RECORD_NOUNS[recordType]).replace(' ', '\u00A0');
 }
 
 function joinWords(words: string[]): string {
@@ -35,8 +31,7 @@ export const deletionStrings = {
     emptyMessage: `Anything you delete stays here for ${RETENTION_DAYS} days, so you can restore it.`,
     daysLeft: (count: number) =>
       count === 0 ? 'Due to be erased' : deadlinesStrings.daysLeft(count),
-    contents: (counts: { recordType: RecordType; count: number }[]) =>
-      `With ${joinWords(counts.map(({ recordType, count }) => formatCount(count, RECORD_NOUNS[recordType])))}`,
+    contents: (counts: RecordCount[]) => `With ${joinWords(counts.map(formatRecordCount))}`,
     requestTitle: (insurer: string | null) => (insurer ? `Request to ${insurer}` : 'Request'),
   },
 
