@@ -60,7 +60,7 @@ export async function createAttachmentFixture() {
     ) {
       for (let index = 0; index < pageCount; index += 1) {
         const { uri } = await cachePickedFile(fileStore, { name: 'photo.jpg', content });
-        await addScanPage(dependencies, target, uri);
+        await addScanPage(dependencies, target, { takePicture: async () => uri });
       }
     },
     save: (options: Partial<SaveScanOptions> = {}, target: AttachmentTarget = owner) =>

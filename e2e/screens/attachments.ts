@@ -46,7 +46,7 @@ defineScreens('attachments', {
   },
   'viewer-pdf': async ({ app, page }) => {
     await app.open(LETTER_PATH, { hasSampleRecords: true });
-    await expect(page.getByRole('document').getByRole('img').first()).toBeVisible();
+    await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible();
   },
   'viewer-image-long-name': async ({ app, page }) => {
     await openAttachSheet(app, page);

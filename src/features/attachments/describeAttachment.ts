@@ -1,15 +1,7 @@
 import { type Attachment, isImage } from '@/domain/attachment';
 import { strings } from '@/i18n';
+import { formatByteCount } from '@/i18n/formatByteCount';
 import { joinDetails } from '@/i18n/joinDetails';
-
-const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
-
-function formatByteCount(byteCount: number): string {
-  return byteCount < MEGABYTE
-    ? strings.attachments.kilobytes(Math.ceil(byteCount / KILOBYTE))
-    : strings.attachments.megabytes((byteCount / MEGABYTE).toFixed(1));
-}
 
 /** "PDF · 3 pages", or the size where there is no page count to show. */
 export function describeAttachment(

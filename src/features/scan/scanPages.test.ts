@@ -65,7 +65,12 @@ test('a retaken page keeps its position', async () => {
     content: SAMPLE_JPEG,
   });
 
-  await addScanPage(fixture.dependencies, fixture.owner, uri, firstPage);
+  await addScanPage(
+    fixture.dependencies,
+    fixture.owner,
+    { takePicture: async () => uri },
+    firstPage,
+  );
 
   expect(await fixture.listPages()).toEqual([
     expect.not.objectContaining({ photoPath: firstPage?.photoPath }),

@@ -9,6 +9,7 @@ import {
   runWithFileCleanup,
 } from '@/features/attachments/runWithFileCleanup';
 import { storeFile } from '@/features/attachments/storeFile';
+import type { CameraHandle } from '@/services/camera';
 
 type PageDependencies = Pick<Dependencies, 'createId' | 'database' | 'fileStore' | 'imageEditor'>;
 
@@ -56,15 +57,15 @@ function omitPage(pages: ScanPage[], omittedPage: ScanPage): ScanPage[] {
   return pages.filter((page) => page.photoPath !== omittedPage.photoPath);
 }
 
-/** Takes over the temporary file at `photoUri` as the last page, or instead of `retakenPage`. */
+/** Takes a picture and keeps it as the last page, or instead of `retakenPage`. */
 export function addScanPage(
   dependencies: PageDependencies,
   target: AttachmentTarget,
-  photoUri: string,
+  camera: CameraHandle,
   retakenPage?: ScanPage,
 ): Promise<void> {
   return runWithFileCleanup(dependencies.fileStore, async (cleanup) => {
-    const photoPath = await storeFile(dependencies, cleanup, photoUri, 'jpg');
+    const photoPath = await storeFile(dependencies, cleanup, await camera.takePicture(), 'jpg');
     const image = await renderPageImage(dependencies, cleanup, photoPath, NO_EDITS);
     const page = { ...image, photoPath, photoSize: image.imageSize };
     await updatePages(dependencies, target, (pages) =>

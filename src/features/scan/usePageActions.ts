@@ -36,7 +36,7 @@ export function usePageActions(target: AttachmentTarget) {
     isBusy: mutation.isPending,
     capture: (camera: CameraHandle, retakenPage?: ScanPage) =>
       runAction(
-        async () => addScanPage(dependencies, target, await camera.takePicture(), retakenPage),
+        () => addScanPage(dependencies, target, camera, retakenPage),
         strings.scan.camera.captureFailed,
       ),
     edit: (page: ScanPage, edits: PageEdits) =>
