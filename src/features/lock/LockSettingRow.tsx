@@ -30,7 +30,6 @@ export function LockSettingRow() {
   return (
     <SwitchRow
       icon={Lock}
-      tone="primary"
       title={title}
       subtitle={isUnavailable ? needsBiometrics : description}
       value={isEnabled}
