@@ -7,18 +7,23 @@ import { App } from '@/App';
 import { Panel } from './Panel';
 import type { PreviewServices } from './previewServices';
 
+/** The breakpoint of the frame in preview.css. */
 const MIN_FRAMED_WINDOW_WIDTH = 760;
+
+// A component of its own, because rendering `App` again remounts the navigator.
+function PanelInWideWindow({ services }: { services: PreviewServices }) {
+  const { width } = useWindowDimensions();
+  return width >= MIN_FRAMED_WINDOW_WIDTH && <Panel services={services} />;
+}
 
 /** Shows the app in a phone-sized frame beside the panel, or alone in a narrow window. */
 export function Preview({ services }: { services: PreviewServices }) {
-  const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
-
   return (
-    <div className={isFramed ? 'preview preview-framed' : 'preview'}>
+    <div className="preview">
       <main className="phone">
         <App services={services} />
       </main>
-      {isFramed && <Panel services={services} />}
+      <PanelInWideWindow services={services} />
     </div>
   );
 }

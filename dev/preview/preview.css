@@ -12,19 +12,21 @@
   min-height: 0;
 }
 
-.preview-framed {
-  align-items: center;
-  justify-content: center;
-  gap: 32px;
-  background: #d9d6cf;
-}
+@media (min-width: 760px) {
+  .preview {
+    align-items: center;
+    justify-content: center;
+    gap: 32px;
+    background: #d9d6cf;
+  }
 
-.preview-framed .phone {
-  flex: none;
-  width: 390px;
-  height: min(844px, 100vh - 24px);
-  border-radius: 44px;
-  box-shadow: 0 12px 40px rgb(0 0 0 / 25%);
+  .phone {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100vh - 24px);
+    border-radius: 44px;
+    box-shadow: 0 12px 40px rgb(0 0 0 / 25%);
+  }
 }
 
 /* Desktop browsers report no safe area. This gives the element that measures it a phone's. */
