@@ -2,7 +2,10 @@ import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface PdfViewerProps {
-  /** An ASCII file URI. The file must not be password-protected: that crashes Android's viewer. */
+  /**
+   * A file URI without percent-encoding, which Android does not decode.
+   * The file must not be password-protected: that crashes Android's viewer.
+   */
   uri: string;
   /** Pages are images to a screen reader on Android, so the view needs a name. */
   accessibilityLabel: string;

@@ -54,7 +54,7 @@ export const reportsStrings = {
   },
   empty: {
     title: 'Nothing to report',
-    message: 'No records match. Choose other dates or another treatment.',
+    message: 'No records match these dates and this treatment or person.',
     action: 'Change the selection',
   },
   evidence: {
@@ -74,7 +74,6 @@ export const reportsStrings = {
     noMemberId: 'The cover has no member ID.',
     addMemberId: 'Add the member ID',
     exhibits: 'Exhibits',
-    noExhibits: 'Letters and files attached to this request appear here.',
     size: (size: string, limit: number) => `${size} of the ${limit} MB limit`,
     calls: 'Calls and messages',
     noCalls: 'Calls and messages logged on this request appear here.',

@@ -2,7 +2,7 @@ import type { ReportRequest } from '@/database/reportRecords';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Case } from '@/domain/case';
 import type { Denial } from '@/domain/denial';
-import { overlapsPeriod } from '@/domain/report';
+import { overlapsPeriod, type ReportPeriod } from '@/domain/report';
 
 import type { ReportContext } from './reportContext';
 import { isFiled } from './requestFacts';
@@ -13,6 +13,7 @@ import {
   rankByName,
   rankGroups,
   sortByDate,
+  toMonthIndex,
 } from './statistics';
 
 export type DenialResult =
@@ -24,6 +25,8 @@ export interface DenialEntry {
   isAppealed: boolean;
   result: DenialResult;
 }
+
+const MAX_SHORT_PERIOD_MONTHS = 24;
 
 /** An appeal without `denialId` belongs to the latest denial decided by the day it was filed. */
 function findAppealedDenialId(appeal: Case, request: ReportRequest, today: CalendarDate) {
@@ -63,6 +66,18 @@ export function countDenialResults(entries: DenialEntry[]) {
   };
 }
 
+/** Returns the months of a short period, and otherwise those from the first date to the last. */
+function listChartMonths(
+  sortedDates: CalendarDate[],
+  { start, end }: ReportPeriod,
+): CalendarDate[] {
+  if (start && end && toMonthIndex(end) - toMonthIndex(start) < MAX_SHORT_PERIOD_MONTHS) {
+    return listMonthStarts(start, end);
+  }
+  const [firstDate, lastDate] = [sortedDates[0], sortedDates.at(-1)];
+  return firstDate && lastDate ? listMonthStarts(firstDate, lastDate) : [];
+}
+
 export function computeDenialPattern(requests: ReportRequest[], { period, today }: ReportContext) {
   const getDecisionDate = (entry: DenialEntry) => entry.denial.decidedOn;
   const entries = sortByDate(
@@ -73,10 +88,7 @@ export function computeDenialPattern(requests: ReportRequest[], { period, today 
     ),
     getDecisionDate,
   );
-  const monthStarts = listMonthStarts(
-    period.start ?? entries[0]?.denial.decidedOn ?? today,
-    period.end ?? entries.at(-1)?.denial.decidedOn ?? today,
-  );
+  const monthStarts = listChartMonths(entries.map(getDecisionDate), period);
 
   return {
     entries,

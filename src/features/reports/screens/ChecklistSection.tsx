@@ -1,5 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { PropsWithChildren } from 'react';
 
 import { strings } from '@/i18n';
 import { Icon } from '@/ui/Icon';
@@ -16,16 +17,14 @@ export interface ChecklistItem {
   warning?: string;
 }
 
-interface Props {
+interface Props extends PropsWithChildren {
   title: string;
   items: ChecklistItem[];
   selectedIds: string[];
   onChange: (ids: string[], isSelected: boolean) => void;
-  /** Shown under the items, or alone when there are none. */
-  caption?: string;
 }
 
-export function ChecklistSection({ title, items, selectedIds, onChange, caption }: Props) {
+export function ChecklistSection({ title, items, selectedIds, onChange, children }: Props) {
   const { selectAll, selectNone } = strings.reports.evidence;
   const areAllSelected = selectedIds.length === items.length;
   const label = areAllSelected ? selectNone : selectAll;
@@ -71,7 +70,7 @@ export function ChecklistSection({ title, items, selectedIds, onChange, caption 
           })}
         </RowGroup>
       )}
-      {caption && <Text variant="caption">{caption}</Text>}
+      {children}
     </Section>
   );
 }

@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState } from 'react';
 
 import type { ReportRequest } from '@/database/reportRecords';
+import { useAttachSheet } from '@/features/attachments/useAttachSheet';
 import { QueryScreen } from '@/features/common/QueryScreen';
 import { navigateBack } from '@/features/common/routes';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 import { formatByteCount } from '@/i18n/formatByteCount';
 import { joinDetails } from '@/i18n/joinDetails';
+import { AddRow } from '@/ui/AddRow';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { RowGroup } from '@/ui/RowGroup';
@@ -59,6 +62,10 @@ function EvidenceOptions({ source }: { source: EvidenceSource }) {
   // Only the user's own choices are state, so a record that is added meanwhile gets its default.
   const [choices, setChoices] = useState<Record<string, boolean>>({});
   const [includesNotes, setIncludesNotes] = useState(false);
+  const { openAttachSheet, attachSheet } = useAttachSheet({
+    ownerType: 'request',
+    ownerId: request.id,
+  });
 
   const defaults = getDefaultEvidenceSelection(source);
   const listSelectedIds = (records: { id: string }[], defaultIds: string[]) =>
@@ -108,17 +115,20 @@ function EvidenceOptions({ source }: { source: EvidenceSource }) {
         items={listExhibitItems(source)}
         selectedIds={attachmentIds}
         onChange={changeChoices}
-        caption={
-          attachments.length > 0 ? evidence.size(size, MAX_PACKET_MEGABYTES) : evidence.noExhibits
-        }
-      />
+      >
+        {attachments.length > 0 && (
+          <Text variant="caption">{evidence.size(size, MAX_PACKET_MEGABYTES)}</Text>
+        )}
+        <AddRow label={strings.attachments.attach} icon={Paperclip} onPress={openAttachSheet} />
+      </ChecklistSection>
       <ChecklistSection
         title={evidence.calls}
         items={listCallItems(source)}
         selectedIds={communicationIds}
         onChange={changeChoices}
-        caption={communications.length > 0 ? undefined : evidence.noCalls}
-      />
+      >
+        {communications.length === 0 && <Text variant="secondary">{evidence.noCalls}</Text>}
+      </ChecklistSection>
       <RowGroup>
         <SwitchRow
           title={evidence.notes}
@@ -127,6 +137,7 @@ function EvidenceOptions({ source }: { source: EvidenceSource }) {
           onChange={setIncludesNotes}
         />
       </RowGroup>
+      {attachSheet}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { removeFiles } from '@/features/attachments/runWithFileCleanup';
@@ -22,18 +23,20 @@ function describeOmissions(omitted: OmittedAttachment[]): string {
   return lines.join('\n\n');
 }
 
-/** Removes the file on unmount unless it was shared: the receiving app may still be reading it. */
+/** Removes the file on leaving unless it was shared: the receiving app may still be reading it. */
 export function useShareReport({ uri, omitted }: ReportPdf): () => Promise<void> {
   const { fileStore, shareSheet } = useServices();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const isSharedRef = useRef(false);
 
   useEffect(
-    () => () => {
-      if (!isSharedRef.current) void removeFiles(fileStore, [uri]);
-    },
-    [fileStore, uri],
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (!isSharedRef.current) void removeFiles(fileStore, [uri]);
+      }),
+    [navigation, fileStore, uri],
   );
 
   const confirmOmissions = () =>
