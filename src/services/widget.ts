@@ -39,9 +39,9 @@ export interface Widget {
   publish(snapshot: WidgetSnapshot): Promise<void>;
 }
 
-/** Returns the deep link of a route `path`, which starts with a slash. */
+/** `path` starts with a slash. The host stays empty, so that a URL parser keeps the whole path. */
 export function getAppUrl(path: string): string {
-  return `onrecord:/${path}`;
+  return `onrecord://${path}`;
 }
 
 export const DEADLINES_URL = getAppUrl('/deadlines');

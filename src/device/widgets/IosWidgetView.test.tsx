@@ -27,7 +27,7 @@ function buildProps(state: keyof typeof widgetContents): IosWidgetProps {
     content: widgetContents[state],
     palettes: widgetPalettes,
     heading: 'Deadlines',
-    url: 'onrecord://deadlines',
+    url: 'onrecord:///deadlines',
   };
 }
 
@@ -54,9 +54,9 @@ it('links each row to its request', () => {
   renderView(buildProps('threeDeadlines'));
 
   expect(listPropValues('destination')).toEqual([
-    'onrecord://request/request-1',
-    'onrecord://request/request-2',
-    'onrecord://request/request-3',
+    'onrecord:///request/request-1',
+    'onrecord:///request/request-2',
+    'onrecord:///request/request-3',
   ]);
 });
 

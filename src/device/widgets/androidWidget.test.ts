@@ -75,10 +75,10 @@ it('links each row to its request, and the rest to the Deadlines tab', async () 
   await publishDays(widgetContents.threeDeadlines);
 
   expect(listPropValues((await drawWidget()).light, 'clickActionData')).toEqual([
-    { uri: 'onrecord://deadlines' },
-    { uri: 'onrecord://request/request-1' },
-    { uri: 'onrecord://request/request-2' },
-    { uri: 'onrecord://request/request-3' },
+    { uri: 'onrecord:///deadlines' },
+    { uri: 'onrecord:///request/request-1' },
+    { uri: 'onrecord:///request/request-2' },
+    { uri: 'onrecord:///request/request-3' },
   ]);
 });
 

@@ -35,7 +35,7 @@ describe('rows', () => {
         detail: 'Jan 16',
         badge: '5 days left',
         tone: 'warning',
-        url: 'onrecord://request/request-1',
+        url: 'onrecord:///request/request-1',
       },
     ]);
   });
@@ -47,7 +47,7 @@ describe('rows', () => {
       requestId: null,
     });
 
-    expect(listRows(buildSnapshot([followUp]))[0]?.url).toBe('onrecord://communication/call-1');
+    expect(listRows(buildSnapshot([followUp]))[0]?.url).toBe('onrecord:///communication/call-1');
   });
 
   it('read "Answer due" for a filed case', () => {
@@ -76,7 +76,7 @@ describe('overdue deadlines', () => {
         title: '3 deadlines',
         detail: 'Since Jan 2',
         badge: 'Overdue',
-        url: 'onrecord://deadlines',
+        url: 'onrecord:///deadlines',
       },
       { badge: '1 day left' },
       { badge: '4 days left' },
