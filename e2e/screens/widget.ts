@@ -8,7 +8,7 @@ defineScreens('widget', {
   },
   filled: async ({ app, page }) => {
     await app.open('/settings/widget', { hasSampleRecords: true });
-    await expect(page.getByText('Overdue 2 days')).toBeVisible();
+    await expect(page.getByText('Your next three deadlines')).toBeVisible();
   },
   'long-content': async ({ app, page }) => {
     await app.open('/settings/widget', { hasLongContentRecords: true });

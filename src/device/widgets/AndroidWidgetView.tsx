@@ -1,7 +1,7 @@
 // The widget library calls these components as plain functions, so they cannot use hooks.
 'use no memo';
 
-import { FlexWidget, TextWidget } from 'react-native-android-widget';
+import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
 
 import { strings } from '@/i18n';
 import {
@@ -101,6 +101,10 @@ const rowStyle = {
   alignItems: 'center',
 } as const;
 
+function renderLine(text: string, style: TextWidgetStyle) {
+  return <TextWidget text={text} maxLines={1} truncate="END" style={style} />;
+}
+
 function DeadlineRow({ row, palette, isCompact }: Appearance & { row: WidgetRow }) {
   const tone = palette.tones[row.tone];
 
@@ -112,26 +116,16 @@ function DeadlineRow({ row, palette, isCompact }: Appearance & { row: WidgetRow 
       style={rowStyle}
     >
       <FlexWidget style={{ flex: 1, width: 0, marginRight: spacing.sm }}>
-        <TextWidget
-          text={row.title}
-          maxLines={1}
-          truncate="END"
-          style={{
-            fontFamily: fontFamilies.bold,
-            fontSize: isCompact ? 13 : 15,
-            color: palette.title,
-          }}
-        />
-        <TextWidget
-          text={row.detail}
-          maxLines={1}
-          truncate="END"
-          style={{
-            fontFamily: fontFamilies.regular,
-            fontSize: isCompact ? 11 : 13,
-            color: palette.detail,
-          }}
-        />
+        {renderLine(row.title, {
+          fontFamily: fontFamilies.bold,
+          fontSize: isCompact ? 13 : 15,
+          color: palette.title,
+        })}
+        {renderLine(row.detail, {
+          fontFamily: fontFamilies.regular,
+          fontSize: isCompact ? 11 : 13,
+          color: palette.detail,
+        })}
       </FlexWidget>
       <TextWidget
         text={row.badge}
