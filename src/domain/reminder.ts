@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { addCalendarDays, type CalendarDate, type Instant, toInstant } from './calendarDate';
 import { DEADLINE_KINDS, type DeadlineKind } from './deadline';
 import { dateSchema, idSchema, instantSchema } from './fieldSchemas';
-import { OWNER_TYPES, type RecordMetadata } from './record';
+import { OWNER_TYPES } from './record';
 
 export const REMINDER_TIME = '09:00';
 
@@ -23,7 +23,6 @@ export const reminderSchema = z.object({
 
 export type ReminderFields = z.output<typeof reminderSchema> & { notificationId: string | null };
 export type LeadDays = ReminderFields['leadDays'];
-export type Reminder = ReminderFields & RecordMetadata;
 
 export interface FireTime {
   fireOn: CalendarDate;
