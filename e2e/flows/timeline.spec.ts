@@ -54,10 +54,10 @@ test('filters combine, and can be cleared when nothing matches', async ({ app, p
 });
 
 test('scrolling loads every page and keeps only nearby rows mounted', async ({ app, page }) => {
-  await app.open('/disclaimer', { hasSampleRecords: true });
-  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await app.open('/', { hasSampleRecords: true });
+  await expect(page.getByText('Call with Example Health')).toBeVisible();
   await app.executeSql(INSERT_CALLS);
-  await app.navigate('/');
+  await page.reload();
   await expect(page.getByText('Refill 1', { exact: true })).toBeVisible();
 
   await expect(async () => {

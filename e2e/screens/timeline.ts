@@ -56,9 +56,10 @@ defineScreens('timeline', {
     await expect(page.getByText('Appeal won')).toBeVisible();
   },
   error: async ({ app, page }) => {
-    await app.open('/disclaimer', { hasSampleRecords: true });
+    await app.open('/', { hasSampleRecords: true });
+    await expect(page.getByText('Call with Example Health')).toBeVisible();
     await app.setDatabaseFault('read');
-    await app.navigate('/');
+    await app.sendToBackground(1);
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   },
 });
