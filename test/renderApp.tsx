@@ -39,7 +39,7 @@ export async function renderApp(services: TestServices, initialUrl = '/'): Promi
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function chooseOption(name: string | RegExp): Promise<void> {

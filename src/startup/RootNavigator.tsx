@@ -1,21 +1,10 @@
-import { router, Stack } from 'expo-router';
-import { useEffect } from 'react';
+import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useSettings, useUpdateSettings } from '@/features/common/useSettings';
+import { useSettings } from '@/features/common/useSettings';
 import { useInactiveReminderNotice } from '@/features/reminders/useInactiveReminderNotice';
 import { useNotificationNavigation } from '@/features/reminders/useNotificationNavigation';
 import { useColors } from '@/ui/ThemeProvider';
-
-function usePendingRestore(): void {
-  const { isRestorePending } = useSettings();
-  const { mutate: updateSettings } = useUpdateSettings();
-  useEffect(() => {
-    if (!isRestorePending) return;
-    updateSettings({ isRestorePending: false });
-    router.push('/import');
-  }, [isRestorePending, updateSettings]);
-}
 
 export function RootNavigator() {
   const colors = useColors();
@@ -23,7 +12,6 @@ export function RootNavigator() {
   const { onboardingDone } = useSettings();
   useNotificationNavigation();
   useInactiveReminderNotice();
-  usePendingRestore();
 
   // No screen is a native modal, which would be drawn above the lock.
   return (

@@ -5,6 +5,7 @@ import { FloatingTabBar } from '@/ui/FloatingTabBar';
 import { useDisclosure } from '@/ui/useDisclosure';
 
 import { AddMenu } from './AddMenu';
+import { usePendingRestore } from './usePendingRestore';
 
 const TABS = [
   { key: 'index', label: strings.navigation.timeline },
@@ -13,6 +14,7 @@ const TABS = [
 ];
 
 export function TabNavigator() {
+  usePendingRestore();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ key }) => (
