@@ -6,6 +6,9 @@ import { spacing } from './tokens';
 
 export const ScrollIntoViewContext = createContext<((view: View) => void) | null>(null);
 
+/** A form provides its submit count, so that each submit shows an unchanged error again. */
+export const SubmitCountContext = createContext(0);
+
 /** The scroll view's side. Of the views that ask within one frame, the first is shown. */
 export function useScrollIntoViewHost(
   scrollViewRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>,
@@ -49,11 +52,12 @@ export function useScrollIntoViewHost(
 /** Returns a ref for a view that scrolls into view whenever `message` changes to a value. */
 export function useScrollIntoView(message: string | undefined) {
   const scrollIntoView = use(ScrollIntoViewContext);
+  const submitCount = use(SubmitCountContext);
   const viewRef = useRef<View>(null);
 
   useEffect(() => {
     if (message && viewRef.current) scrollIntoView?.(viewRef.current);
-  }, [message, scrollIntoView]);
+  }, [message, submitCount, scrollIntoView]);
 
   return viewRef;
 }

@@ -67,8 +67,8 @@ function LoadedCase({ detail }: { detail: CaseDetail }) {
     >
       <DeadlineBanners {...owner} />
       <CaseFacts detail={detail} />
-      <NotesSection notes={caseRecord.notes} />
       <ReferenceSection owner={owner} />
+      <NotesSection notes={caseRecord.notes} />
       <AttachmentSection owner={owner} />
       <ActionSheet
         title={title}

@@ -1,4 +1,4 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
 
 import type { CaseContext } from '@/database/cases';
 import {
@@ -22,10 +22,15 @@ import { CaseOutcomeFields } from './CaseOutcomeFields';
 import { getDenialLabel } from './casePresentation';
 
 const text = strings.cases.fields;
+const TRIAL_FIELDS = ['stepDrug', 'trialStart', 'trialEnd', 'stepResult'] as const;
 
 export function CaseFields({ context: { request, denials } }: { context: CaseContext }) {
   const { setValue } = useFormContext<CaseValues>();
   const { field: typeField } = useController<CaseValues, 'type'>({ name: 'type' });
+  const { errors } = useFormState<CaseValues>();
+  // An error blocks the save, so its field stays visible after the type has changed.
+  const isTrialShown =
+    typeField.value === 'step_therapy' || TRIAL_FIELDS.some((name) => errors[name]);
 
   function changeType(type: CaseType): void {
     // The level was suggested for an appeal.
@@ -48,7 +53,7 @@ export function CaseFields({ context: { request, denials } }: { context: CaseCon
           options={denials.map((denial) => ({ value: denial.id, label: getDenialLabel(denial) }))}
         />
       )}
-      {typeField.value === 'step_therapy' && (
+      {isTrialShown && (
         <>
           <FormTextField name="stepDrug" label={text.stepDrug} autoCorrect={false} />
           <FormDateField name="trialStart" label={text.trialStart} />

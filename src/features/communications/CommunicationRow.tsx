@@ -23,15 +23,15 @@ export function CommunicationRow({ communication, ...actionProps }: Props) {
   const { clock } = useServices();
   const today = useToday();
   const { id, channel, summary, occurredAt, followUpOn, followUpCompletedAt } = communication;
+  const date = formatShortDate(getCalendarDate(occurredAt, clock.getTimeZone()), today);
   const { followUp } = strings.communications;
 
   return (
     <ListRow
       {...actionProps}
       title={getCommunicationTitle(communication)}
-      subtitle={joinDetails(communication.contactName, communication.contactRole)}
+      subtitle={joinDetails(date, communication.contactName, communication.contactRole)}
       detail={summary}
-      value={formatShortDate(getCalendarDate(occurredAt, clock.getTimeZone()), today)}
       icon={CHANNEL_ICONS[channel]}
       tone="primary"
       hasChevron={false}

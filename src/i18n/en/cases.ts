@@ -59,7 +59,7 @@ export const casesStrings = {
 
   approvalPrompt: {
     title: 'Set the request to approved?',
-    message: 'You won. The request does not show as approved yet.',
+    message: 'This case was won, and the request does not show as approved yet.',
     confirmLabel: 'Set to approved',
   },
   nextLevelPrompt: {

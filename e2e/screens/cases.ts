@@ -1,0 +1,72 @@
+import { LONG_SAMPLE_IDS, SAMPLE_IDS } from '../../dev/samples/sampleIds';
+import { defineScreens } from '../support/defineScreens';
+import { expect } from '../support/test';
+
+const SAMPLES = { hasSampleRecords: true, isPro: true };
+const NEW_CASE_PATH = `/case/new?requestId=${SAMPLE_IDS.adalimumabRequest}`;
+
+defineScreens('cases', {
+  section: async ({ app, page }) => {
+    await app.open(`/request/${SAMPLE_IDS.kneeMriRequest}`, SAMPLES);
+    await page.getByText('Appeals and complaints').evaluate((title) => title.scrollIntoView());
+  },
+  'add-menu': async ({ app, page }) => {
+    await app.open(`/request/${SAMPLE_IDS.submittedRequest}`, SAMPLES);
+    await page.getByRole('button', { name: 'Add appeal, step therapy or complaint' }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  },
+  'form-empty': async ({ app, page }) => {
+    await app.open(NEW_CASE_PATH, SAMPLES);
+    await expect(page.getByText('Denial being appealed')).toBeVisible();
+  },
+  'form-error': async ({ app, page }) => {
+    await app.open(`${NEW_CASE_PATH}&type=step_therapy`, SAMPLES);
+    await page.getByRole('textbox', { name: 'Required drug' }).fill('Methotrexate');
+    await page.getByRole('textbox', { name: 'Trial start' }).fill('6/1/26');
+    await page.getByRole('textbox', { name: 'Trial end' }).fill('5/1/26');
+    await page.getByRole('button', { name: 'Save case' }).click();
+    await expect(page.getByText('Choose a date on or after Jun 1, 2026.')).toBeVisible();
+  },
+  'form-filing': async ({ app, page }) => {
+    await app.open(NEW_CASE_PATH, SAMPLES);
+    await page.getByRole('textbox', { name: 'File by' }).fill('1/16/27');
+    await page.getByRole('button', { name: 'Save case' }).click();
+    await page.getByRole('button', { name: /^First-level appeal/ }).click();
+    await page.getByRole('button', { name: 'Mark as filed' }).click();
+    await expect(page.getByText(/no longer applies/)).toBeVisible();
+  },
+  'form-outcome': async ({ app, page }) => {
+    await app.open(`/case/${SAMPLE_IDS.complaint}/outcome`, SAMPLES);
+    await page.getByRole('radio', { name: 'Won' }).click();
+    await expect(page.getByText('Outcome date')).toBeVisible();
+  },
+  'approval-prompt': async ({ app, page }) => {
+    await app.open(`/case/${SAMPLE_IDS.complaint}`, SAMPLES);
+    await page.getByRole('button', { name: 'Record outcome' }).click();
+    await page.getByRole('radio', { name: 'Won' }).click();
+    await page.getByRole('button', { name: 'Save case' }).click();
+    await expect(page.getByRole('alertdialog')).toBeVisible();
+  },
+  'detail-open': async ({ app, page }) => {
+    await app.open(`/case/${SAMPLE_IDS.complaint}`, SAMPLES);
+    await expect(page.getByText('Answer due · 18 days left')).toBeVisible();
+  },
+  'detail-lost': async ({ app, page }) => {
+    await app.open(`/case/${SAMPLE_IDS.lostAppeal}`, SAMPLES);
+    await expect(page.getByText('Outcome date')).toBeVisible();
+  },
+  'detail-step-therapy': async ({ app, page }) => {
+    await app.open(`/case/${SAMPLE_IDS.stepTherapy}`, SAMPLES);
+    await expect(page.getByText('Drug trial')).toBeVisible();
+  },
+  'detail-long': async ({ app, page }) => {
+    await app.open(`/case/${LONG_SAMPLE_IDS.appeal}`, { hasLongContentRecords: true });
+    await expect(page.getByText('Details', { exact: true })).toBeVisible();
+  },
+  'detail-error': async ({ app, page }) => {
+    await app.open('/treatments', SAMPLES);
+    await app.setDatabaseFault('read');
+    await app.navigate(`/case/${SAMPLE_IDS.complaint}`);
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  },
+});
