@@ -10,7 +10,9 @@ test.beforeEach(async ({ app, page }) => {
 test('a day picked in the calendar fills the field', async ({ page }) => {
   await page.getByTestId('react-native-paper-dates-day-2026-11-21').click();
 
-  await expect(page.getByRole('textbox', { name: 'Date', exact: true })).toHaveValue('Dec 21, 2026');
+  await expect(page.getByRole('textbox', { name: 'Date', exact: true })).toHaveValue(
+    'Dec 21, 2026',
+  );
 });
 
 test('a press on the backdrop closes a sheet', async ({ page }) => {
@@ -32,7 +34,9 @@ test('dragging the handle down closes a sheet', async ({ page }) => {
   await expect(page.getByText('Clear date')).toHaveCount(0);
 });
 
-test('a sheet stays open when its space shrinks, as it does above the keyboard', async ({ page }) => {
+test('a sheet stays open when its space shrinks, as it does above the keyboard', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 390, height: 400 });
 
   await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 });

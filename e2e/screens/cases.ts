@@ -8,11 +8,11 @@ const NEW_CASE_PATH = `/case/new?requestId=${SAMPLE_IDS.adalimumabRequest}`;
 defineScreens('cases', {
   section: async ({ app, page }) => {
     await app.open(`/request/${SAMPLE_IDS.kneeMriRequest}`, SAMPLES);
-    await page.getByText('Appeals and complaints').evaluate((title) => title.scrollIntoView());
+    await page.getByText('Appeals and other cases').evaluate((title) => title.scrollIntoView());
   },
   'add-menu': async ({ app, page }) => {
     await app.open(`/request/${SAMPLE_IDS.submittedRequest}`, SAMPLES);
-    await page.getByRole('button', { name: 'Add appeal, step therapy or complaint' }).click();
+    await page.getByRole('button', { name: 'Add appeal or other case' }).click();
     await expect(page.getByRole('dialog')).toBeVisible();
   },
   'form-empty': async ({ app, page }) => {

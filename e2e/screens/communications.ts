@@ -15,6 +15,7 @@ defineScreens('communications', {
   },
   'call-empty': async ({ app, page }) => {
     await app.open('/treatments', SAMPLES);
+    await expect(page.getByText('Lumbar MRI')).toBeVisible();
     await app.executeSql(
       'UPDATE requests SET insurer = NULL, insurer_phone = NULL, member_id = NULL',
     );

@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { spacing } from './tokens';
 
 /** A longer title is set smaller, so that it leaves room for the content. */
-const LONG_TITLE_LENGTH = 40;
+const LONG_TITLE_LENGTH = 28;
 
 interface Props {
   title: string;
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   detail: { marginTop: spacing.xs },
   accessory: { marginLeft: -spacing.sm, paddingRight: spacing.sm },
 });

@@ -46,6 +46,7 @@ export function ParsedTextField<Parsed extends string>({
       value={edit?.value === value ? edit.text : formattedText}
       onChangeText={handleChangeText}
       onBlur={handleBlur}
+      returnKeyType="done"
       keyboardType="numbers-and-punctuation"
       autoComplete="off"
       autoCorrect={false}

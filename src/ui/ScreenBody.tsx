@@ -15,16 +15,21 @@ import { useBottomInset } from './useBottomInset';
 interface Props extends PropsWithChildren {
   footer?: ReactNode;
   isScrollable?: boolean;
+  onScroll?: (offset: number) => void;
 }
 
 /** The content and footer of a screen. The footer and the focused input stay above the keyboard. */
-export function ScreenBody({ footer, isScrollable = true, children }: Props) {
+export function ScreenBody({ footer, isScrollable = true, onScroll, children }: Props) {
   const colors = useColors();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-  const { scrollIntoView, scrollViewProps } = useScrollIntoViewHost(scrollViewRef, contentRef);
+  const { scrollIntoView, scrollViewProps } = useScrollIntoViewHost(
+    scrollViewRef,
+    contentRef,
+    onScroll,
+  );
 
   return (
     <>
@@ -34,6 +39,7 @@ export function ScreenBody({ footer, isScrollable = true, children }: Props) {
             ref={scrollViewRef}
             bottomOffset={footerHeight + spacing.xl}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             contentContainerStyle={styles.content}
             tabIndex={0}
             {...scrollViewProps}

@@ -1,14 +1,14 @@
 import { StyleSheet, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Field, type FieldProps } from './Field';
 import { TextInputBox, type TextInputBoxProps } from './TextInputBox';
 import { fontFamilies, typography } from './tokens';
 
 const variantProps = {
-  text: { returnKeyType: 'done' },
+  text: {},
   multiline: { multiline: true, scrollEnabled: false },
   identifier: {
-    returnKeyType: 'done',
     autoCapitalize: 'characters',
     autoComplete: 'off',
     autoCorrect: false,
@@ -17,10 +17,17 @@ const variantProps = {
   },
 } satisfies Record<string, TextInputProps>;
 
+const nextFieldProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+} satisfies TextInputProps;
+
 export interface TextFieldProps extends FieldProps, Omit<TextInputBoxProps, 'isInvalid'> {
   variant?: keyof typeof variantProps;
 }
 
+/** The return key moves to the next field. Pass `returnKeyType="done"` to a form's last field. */
 export function TextField({
   label,
   hint,
@@ -48,6 +55,7 @@ export function TextField({
           variant === 'identifier' && Boolean(inputProps.value) && styles.identifier,
           style,
         ]}
+        {...(variant !== 'multiline' && !inputProps.returnKeyType && nextFieldProps)}
         {...variantProps[variant]}
         {...inputProps}
       />

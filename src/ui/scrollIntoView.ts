@@ -13,6 +13,7 @@ export const SubmitCountContext = createContext(0);
 export function useScrollIntoViewHost(
   scrollViewRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>,
   contentRef: RefObject<View | null>,
+  onScroll?: (offset: number) => void,
 ) {
   const isMotionReduced = useReducedMotion();
   const viewportRef = useRef({ top: 0, height: 0 });
@@ -40,6 +41,7 @@ export function useScrollIntoViewHost(
     scrollEventThrottle: 16,
     onScroll: (event) => {
       viewportRef.current.top = event.nativeEvent.contentOffset.y;
+      onScroll?.(viewportRef.current.top);
     },
     onLayout: (event) => {
       viewportRef.current.height = event.nativeEvent.layout.height;

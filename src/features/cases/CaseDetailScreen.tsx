@@ -47,6 +47,7 @@ function LoadedCase({ detail }: { detail: CaseDetail }) {
 
   return (
     <HeroScreen
+      compactTitle={title}
       onBack={navigateBack}
       actions={
         <DetailActions

@@ -57,6 +57,7 @@ export function CaseFilingFields({ planType, initialFileByDate = null }: Props) 
       />
       <FormTextField
         name="deliveryMethod"
+        returnKeyType="done"
         label={text.fields.deliveryMethod}
         placeholder={text.form.deliveryMethodPlaceholder}
       />

@@ -63,6 +63,7 @@ export function CallFields() {
           isLabelHidden
           placeholder={text.call.reference}
           variant="identifier"
+          returnKeyType="done"
           editable={!isAtReferenceCap}
         />
       </FieldRow>

@@ -62,6 +62,7 @@ function LoadedCommunication({ communication, treatment, request }: Communicatio
 
   return (
     <HeroScreen
+      compactTitle={title}
       onBack={navigateBack}
       actions={
         <DetailActions

@@ -11,7 +11,7 @@ import { IconButton } from '@/ui/IconButton';
 import type { RowActionProps } from '@/ui/ListRow';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 interface Props extends RowActionProps {
@@ -37,41 +37,50 @@ export function CopyRow({ label, value, date, onEdit, ...actionProps }: Props) {
   }
 
   return (
-    <View style={styles.row}>
+    <View>
       <Touchable
         aria-label={strings.references.copy(label, value)}
         onPress={copyValue}
         {...actionProps}
         style={styles.copyTarget}
       >
-        <View style={styles.text}>
+        <View style={[styles.text, onEdit && styles.editableText]}>
           <Text variant="caption">{joinDetails(label, date)}</Text>
           <Text variant="mono">{value}</Text>
         </View>
         <Icon icon={Copy} color="primary" />
       </Touchable>
       {onEdit && (
-        <IconButton
-          icon={Pencil}
-          label={strings.references.edit(label, value)}
-          variant="plain"
-          color="textTertiary"
-          onPress={onEdit}
-        />
+        <View style={styles.editButton}>
+          <IconButton
+            icon={Pencil}
+            label={strings.references.edit(label, value)}
+            variant="plain"
+            color="textTertiary"
+            onPress={onEdit}
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   copyTarget: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
-    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
   },
   text: { flex: 1 },
+  editableText: { marginRight: MIN_TOUCH_SIZE },
+  // Over the row, so that the copy icon is last in every row and the controls are not nested.
+  editButton: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: MIN_TOUCH_SIZE + spacing.xs,
+    justifyContent: 'center',
+  },
 });

@@ -24,7 +24,7 @@ export function ReferenceFields({ ownerType, isNew = false }: Props) {
         variant="identifier"
         autoFocus={isNew}
       />
-      <FormTextField name="label" label={text.labelField} />
+      <FormTextField name="label" label={text.labelField} returnKeyType="done" />
       <ChoiceField
         label={text.suggestionsField}
         isLabelHidden

@@ -1,6 +1,6 @@
 export const casesStrings = {
-  sectionTitle: 'Appeals and complaints',
-  addCase: 'Add appeal, step therapy or complaint',
+  sectionTitle: 'Appeals and other cases',
+  addCase: 'Add appeal or other case',
   addMenuTitle: 'Add to this request',
   typeDescriptions: {
     appeal: 'Asking the plan to change a denial',
