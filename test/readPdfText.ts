@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import path from 'node:path';
 
 export interface PdfTextItem {
   text: string;
@@ -9,7 +8,7 @@ export interface PdfTextItem {
 
 /** Returns the text items of each page. pdf.js is an ES module, which Jest cannot load itself. */
 export function readPdfTextItems(bytes: Uint8Array): PdfTextItem[][] {
-  const scriptPath = path.join(__dirname, 'printPdfTextItems.mjs');
+  const scriptPath = require.resolve('./printPdfTextItems.mjs');
   return JSON.parse(
     execFileSync(process.execPath, [scriptPath], { input: bytes, encoding: 'utf8' }),
   );

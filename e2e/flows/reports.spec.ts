@@ -31,7 +31,7 @@ test('appends the denial letter to the evidence packet', async ({ app, page }) =
 test('continues to the evidence packet after a purchase', async ({ app, page }) => {
   await app.open(EVIDENCE_PATH, { hasSampleRecords: true });
 
-  await page.getByRole('button', { name: 'Get Lifetime' }).click();
+  await page.getByRole('button', { name: /^Get Lifetime/ }).click();
 
   await expect(page.getByRole('checkbox', { name: /^Denial letter/ })).toBeChecked();
 });

@@ -59,7 +59,7 @@ function selectTreatmentIds({ orm }: Session, scope: ReportScope) {
 }
 
 /** Returns the live treatments in `scope`, by patient and then by name. */
-export function listReportTreatments({ orm }: Session, scope: ReportScope): Promise<Treatment[]> {
+function listReportTreatments({ orm }: Session, scope: ReportScope): Promise<Treatment[]> {
   return orm
     .select(omitSearchText(getTableColumns(treatments)))
     .from(treatments)

@@ -1,5 +1,4 @@
-export const formatCount = (count: number, noun: string) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { formatCount } from './counts';
 
 /** The text printed in the reports. It states facts and argues nothing. */
 export const reportTextStrings = {

@@ -1,6 +1,7 @@
 import type { PeriodReportKind, ReportKind } from '@/domain/report';
 
-import { formatCount, reportTextStrings } from './reportText';
+import { formatCount } from './counts';
+import { reportTextStrings } from './reportText';
 
 export const reportsStrings = {
   title: 'Reports',
@@ -74,6 +75,7 @@ export const reportsStrings = {
     noMemberId: 'The cover has no member ID.',
     addMemberId: 'Add the member ID',
     exhibits: 'Exhibits',
+    addExhibit: 'Attach a letter or file',
     size: (size: string, limit: number) => `${size} of the ${limit} MB limit`,
     calls: 'Calls and messages',
     noCalls: 'Calls and messages logged on this request appear here.',

@@ -74,8 +74,8 @@ function renderDenialList(entries: DenialEntry[]): Markup {
     [
       { heading: fields.decided, width: 15 },
       { heading: fields.treatment },
-      { heading: fields.insurer, width: 20 },
-      { heading: fields.reason, width: 23 },
+      { heading: fields.insurer, width: 19 },
+      { heading: fields.reason, width: 25 },
       { heading: fields.result, width: 20 },
     ],
     entries.map(({ denial, request, result }) => ({

@@ -73,6 +73,6 @@ export function renderSpan(
   });
   const width = Math.max(MIN_BAR_WIDTH, span.end - span.start);
   return markup`<svg height="17">${gridLines}
-    <rect x="${toPercent(span.start)}" y="3" width="${toPercent(width)}" height="11" fill="${span.isOpen ? 'white' : 'dimgray'}" stroke="black"/>
+    <rect x="${toPercent(span.start)}" y="3" width="${toPercent(width)}" height="11" fill="${span.isOpen ? 'none' : 'dimgray'}" stroke="black"/>
   </svg>`;
 }

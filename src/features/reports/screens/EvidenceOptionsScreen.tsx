@@ -119,7 +119,7 @@ function EvidenceOptions({ source }: { source: EvidenceSource }) {
         {attachments.length > 0 && (
           <Text variant="caption">{evidence.size(size, MAX_PACKET_MEGABYTES)}</Text>
         )}
-        <AddRow label={strings.attachments.attach} icon={Paperclip} onPress={openAttachSheet} />
+        <AddRow label={evidence.addExhibit} icon={Paperclip} onPress={openAttachSheet} />
       </ChecklistSection>
       <ChecklistSection
         title={evidence.calls}

@@ -115,6 +115,6 @@ test.each(['/reports', '/reports/denial_pattern', '/reports/evidence', '/reports
   async (path) => {
     await renderApp(await createTestApp(), path);
 
-    expect(await screen.findByRole('button', { name: 'Get Lifetime' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Get Lifetime/ })).toBeOnTheScreen();
   },
 );
