@@ -38,6 +38,7 @@ function LoadedRequest({ detail }: { detail: RequestDetail }) {
 
   return (
     <HeroScreen
+      compactTitle={treatment.name}
       onBack={navigateBack}
       actions={
         <DetailActions

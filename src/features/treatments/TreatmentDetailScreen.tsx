@@ -59,6 +59,7 @@ function TreatmentDetail({
 
   return (
     <HeroScreen
+      compactTitle={name}
       onBack={navigateBack}
       actions={
         <DetailActions

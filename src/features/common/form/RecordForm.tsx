@@ -10,6 +10,7 @@ import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { SubmitCountContext } from '@/ui/scrollIntoView';
 
 import { useDependencies } from '../DependenciesContext';
 import { QueryScreen } from '../QueryScreen';
@@ -65,26 +66,28 @@ function LoadedForm<Input extends FieldValues, Fields extends FieldValues, Resul
 
   return (
     <FormProvider {...form}>
-      <Screen
-        header={<ScreenHeader title={title} eyebrow={eyebrow} onClose={navigateBack} />}
-        footer={
-          <>
-            {saveError && (
-              <FieldError message={`${saveError} ${strings.common.form.typedTextKept}`} />
-            )}
-            <Button label={submitLabel} onPress={submit} isLoading={isSaving} />
-          </>
-        }
-      >
-        {isDraftNoticeShown && (
-          <Banner
-            icon={History}
-            message={strings.common.form.draftRestored}
-            action={{ label: strings.common.form.startOver, onPress: startOver }}
-          />
-        )}
-        {typeof children === 'function' ? children(form) : children}
-      </Screen>
+      <SubmitCountContext value={form.formState.submitCount}>
+        <Screen
+          header={<ScreenHeader title={title} eyebrow={eyebrow} onClose={navigateBack} />}
+          footer={
+            <>
+              {saveError && (
+                <FieldError message={`${saveError} ${strings.common.form.typedTextKept}`} />
+              )}
+              <Button label={submitLabel} onPress={submit} isLoading={isSaving} />
+            </>
+          }
+        >
+          {isDraftNoticeShown && (
+            <Banner
+              icon={History}
+              message={strings.common.form.draftRestored}
+              action={{ label: strings.common.form.startOver, onPress: startOver }}
+            />
+          )}
+          {typeof children === 'function' ? children(form) : children}
+        </Screen>
+      </SubmitCountContext>
     </FormProvider>
   );
 }
