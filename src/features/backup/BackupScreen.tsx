@@ -78,6 +78,7 @@ export function BackupScreen() {
       <RowGroup>
         <ListRow
           icon={ArchiveRestore}
+          tone="primary"
           title={text.restoreRow}
           subtitle={text.restoreRowDetail}
           onPress={() => router.push('/import')}

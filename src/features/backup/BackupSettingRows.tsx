@@ -23,7 +23,7 @@ export function BackupSettingRows() {
       <Divider style={styles.divider} />
       <ListRow
         icon={HardDriveDownload}
-        tone={status.hasBackup ? 'primary' : 'warning'}
+        tone={status.hasBackup ? 'neutral' : 'warning'}
         title={strings.backup.title}
         subtitle={status.label}
         onPress={() => router.push('/backup')}

@@ -7,12 +7,11 @@ import type { TaskOptions } from '@/features/archive/progress';
 export function useCancellableTask<Result>(task: (options: TaskOptions) => Promise<Result>) {
   const controllerRef = useRef<AbortController | null>(null);
   const [percent, setPercent] = useState<number | null>(null);
-  const { mutate, data, error, reset } = useMutation({
+  const { mutate, data, error, isPending, reset } = useMutation({
     mutationFn: (signal: AbortSignal) =>
       task({ signal, onProgress: (fraction) => setPercent(Math.floor(fraction * 100)) }),
     onSettled() {
       controllerRef.current = null;
-      setPercent(null);
     },
   });
 
@@ -22,10 +21,11 @@ export function useCancellableTask<Result>(task: (options: TaskOptions) => Promi
     result: data,
     error,
     /** Null unless the task is running and has reported progress. */
-    percent,
+    percent: isPending ? percent : null,
     reset,
     start(onSuccess?: (result: Result) => void) {
       if (controllerRef.current) return;
+      setPercent(null);
       controllerRef.current = new AbortController();
       mutate(controllerRef.current.signal, { onSuccess: (result) => onSuccess?.(result) });
     },

@@ -44,15 +44,11 @@ export function ExportScreen({ treatmentId }: { treatmentId?: string }) {
     <Screen
       header={<ScreenHeader title={text.title} eyebrow={treatment?.name} onBack={navigateBack} />}
     >
-      <FailureBanner
-        error={archiveSharing.error}
-        title={text.failedTitle}
-        fallbackMessage={text.failed}
-      />
       <Section title={text.readableSection}>
         <RowGroup>
           <ListRow
             icon={FileText}
+            tone="primary"
             title={text.markdown}
             subtitle={treatmentId ? text.markdownForTreatment : text.markdownForAll}
             onPress={() => router.push({ pathname: '/export/markdown', params })}
@@ -60,6 +56,7 @@ export function ExportScreen({ treatmentId }: { treatmentId?: string }) {
           {isPro && (
             <ListRow
               icon={ChartColumn}
+              tone="primary"
               title={text.reports}
               subtitle={text.reportsDetail}
               onPress={() => router.push({ pathname: '/reports', params })}
@@ -68,15 +65,22 @@ export function ExportScreen({ treatmentId }: { treatmentId?: string }) {
         </RowGroup>
       </Section>
       <Section title={text.safekeepingSection}>
+        <FailureBanner
+          error={archiveSharing.error}
+          title={text.failedTitle}
+          fallbackMessage={text.failed}
+        />
         <RowGroup>
           <ListRow
             icon={FileArchive}
+            tone="primary"
             title={text.backup}
             subtitle={text.backupDetail}
             onPress={() => router.push('/backup')}
           />
           <ListRow
             icon={FileBraces}
+            tone="primary"
             title={text.archive}
             subtitle={text.archiveDetail}
             isDisabled={archiveSharing.isPending}
@@ -91,6 +95,7 @@ export function ExportScreen({ treatmentId }: { treatmentId?: string }) {
           />
           <ListRow
             icon={ArchiveRestore}
+            tone="primary"
             title={strings.archive.title}
             subtitle={text.importDetail}
             onPress={() => router.push('/import')}

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Markdown, { MarkdownIt, type RenderFunction } from 'react-native-markdown-display';
 
 import { strings } from '@/i18n';
-import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/ThemeProvider';
 import { type Colors, fontFamilies, radius, spacing, typography } from '@/ui/tokens';
 
@@ -18,22 +17,23 @@ const parser = MarkdownIt('zero').enable([
   'entity',
 ]);
 
-const rules: RenderRules = {
-  heading1: (node, children) => (
-    <Text key={node.key} role="heading" variant="formTitle" style={styles.heading}>
-      {children}
-    </Text>
-  ),
-  heading2: (node, children) => (
-    <Text key={node.key} role="heading" variant="cardTitle" style={styles.subheading}>
-      {children}
-    </Text>
-  ),
-};
+const renderHeading: RenderFunction = (node, children) => (
+  <View key={node.key} accessible role="heading" style={styles.heading}>
+    {children}
+  </View>
+);
+const rules = { heading1: renderHeading, heading2: renderHeading };
 
 function createMarkdownStyles(colors: Colors) {
   return StyleSheet.create({
-    paragraph: { ...typography.secondary, color: colors.textSecondary, marginVertical: 0 },
+    heading1: { ...typography.formTitle, color: colors.textPrimary },
+    heading2: { ...typography.cardTitle, color: colors.textPrimary },
+    paragraph: {
+      ...typography.secondary,
+      color: colors.textSecondary,
+      marginTop: 0,
+      marginBottom: 0,
+    },
     list_item: { ...typography.secondary, color: colors.textPrimary },
     bullet_list_icon: { marginLeft: 0, marginRight: spacing.sm },
     strong: { fontFamily: fontFamilies.bold, fontWeight: 'normal', color: colors.textPrimary },
@@ -77,6 +77,5 @@ export function MarkdownPreview({ blocks }: Props) {
 const styles = StyleSheet.create({
   page: { flex: 1, borderWidth: 1, borderRadius: radius.card },
   content: { padding: spacing.lg, gap: spacing.md },
-  heading: { marginTop: spacing.md },
-  subheading: { marginTop: spacing.sm },
+  heading: { marginTop: spacing.sm },
 });

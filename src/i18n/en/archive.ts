@@ -2,7 +2,7 @@ import type { Collection } from '@/domain/archive';
 import type { RecordType } from '@/domain/record';
 
 function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count.toLocaleString('en-US')}\u00a0${noun}${count === 1 ? '' : 's'}`;
 }
 
 const recordNouns: Record<RecordType, string> = {
