@@ -24,6 +24,10 @@ test.each([
     'a time with an offset',
     createMinimalArchive({ communication: { occurredAt: '2026-12-01T12:00:00-05:00' } }),
   ],
+  [
+    'a time with a space and an offset without a colon',
+    createMinimalArchive({ communication: { occurredAt: '2026-12-01 12:00:00-0500' } }),
+  ],
 ])('a file with %s gives the same records', async (_description, content) => {
   expect(await importAndExport(content)).toEqual(await importAndExport(archive));
 });

@@ -21,6 +21,7 @@ import {
   type ParsedArchive,
   type RecordSource,
 } from './incomingRecord';
+import { normalizeInstants } from './normalizeInstants';
 import { createProgressCounter, type TaskOptions } from './progress';
 import { describeRecord, parseRecord, quoteValue } from './recordErrors';
 import { TransferError } from './TransferError';
@@ -47,6 +48,7 @@ export async function parseArchive(
   options: TaskOptions = {},
 ): Promise<ParsedArchive> {
   const document = parseDocument(text);
+  normalizeInstants(document);
   const exportedAt = parseExportedAt(document);
   const sources = COLLECTIONS.flatMap((collection) => listSources(document, collection));
   addDeadlineKinds(sources);
@@ -64,6 +66,7 @@ export async function parseArchive(
       deletedElements.push(source);
       continue;
     }
+    normalizeInstants(source.json);
     const record = parseElement(schemas[source.collection], source, exportedAt ?? now);
     checkDateLimit(source, record, latestDate);
     const duplicate = sourcesById.get(record.id);
@@ -84,7 +87,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new TransferError(text.startsWith('{') ? errors.damagedJson : errors.notAnArchive);
+    const resemblesArchive = text.startsWith('{') || text.includes('"schemaVersion"');
+    throw new TransferError(resemblesArchive ? errors.damagedJson : errors.notAnArchive);
   }
 }
 
@@ -93,13 +97,19 @@ function parseDocument(text: string): JsonObject {
   if (!isJsonObject(document)) throw new TransferError(errors.notAnArchive);
 
   const version = document.schemaVersion;
-  if (version !== undefined && version !== ARCHIVE_VERSION) {
-    throw new TransferError(errors.unknownVersion(quoteValue(version), ARCHIVE_VERSION));
+  if (typeof version === 'number' && version !== ARCHIVE_VERSION) {
+    throw new TransferError(errors.unknownVersion(version, ARCHIVE_VERSION));
   }
   if (!COLLECTIONS.some((collection) => collection in document)) {
     throw new TransferError(errors.notAnArchive);
   }
   if (version === undefined) throw new TransferError(errors.missingVersion);
+  if (version !== ARCHIVE_VERSION) {
+    const hint = hints.version(ARCHIVE_VERSION);
+    throw new TransferError(
+      errors.wrongValue(errors.archive, 'schemaVersion', quoteValue(version), hint),
+    );
+  }
   return document;
 }
 

@@ -17,6 +17,7 @@ const cases: [description: string, content: string | Uint8Array, message: RegExp
   ['other JSON', '{"name": "onrecord"}', /not an Onrecord archive/],
   ['text in another encoding', Buffer.from(JSON.stringify('Zoë'), 'latin1'), /UTF-8/],
   ['an unknown version', JSON.stringify({ ...archive, schemaVersion: 2 }), /schemaVersion 2/],
+  ['a version as text', JSON.stringify({ ...archive, schemaVersion: '1' }), /the number 1/],
   ['no version', JSON.stringify({ ...archive, schemaVersion: undefined }), /no "schemaVersion"/],
   ['a wrong exportedAt', JSON.stringify({ ...archive, exportedAt: 'today' }), /"exportedAt"/],
   ['a collection that is no array', JSON.stringify({ ...archive, cases: {} }), /"cases".*list/],

@@ -103,7 +103,7 @@ export const archiveStrings = {
     notUtf8: 'This file is not an Onrecord archive or backup, or it was not saved as UTF-8 text.',
     damagedJson: 'This archive is cut off or damaged: it is not valid JSON. Try another copy.',
     missingVersion: 'This file has no "schemaVersion", so it is not a complete Onrecord archive.',
-    unknownVersion: (version: string, supportedVersion: number) =>
+    unknownVersion: (version: number, supportedVersion: number) =>
       `This archive has schemaVersion ${version}, and this version of Onrecord reads only ${supportedVersion}. If a newer version made it, update the app.`,
     tooLarge: (megabytes: number) =>
       `This file is too large. An archive can be up to ${megabytes} MB.`,
@@ -126,6 +126,7 @@ export const archiveStrings = {
     types: typeHints,
     formats: formatHints,
     instant: instantHint,
+    version: (version: number) => `It needs the number ${version}.`,
     oneOf: (values: string) => `Use one of: ${values}.`,
     notEmpty: 'It cannot be empty.',
     tooSmall: 'This number is too small.',
