@@ -29,6 +29,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: 
       </Pressable>
       <View>
         <Switch
+          accessible
           aria-label={rowProps.title}
           value={value}
           disabled={isDisabled}
