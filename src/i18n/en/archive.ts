@@ -1,19 +1,7 @@
 import type { Collection } from '@/domain/archive';
 import type { RecordType } from '@/domain/record';
 
-function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')}\u00a0${noun}${count === 1 ? '' : 's'}`;
-}
-
-const recordNouns: Record<RecordType, string> = {
-  treatment: 'treatment',
-  request: 'request',
-  denial: 'denial',
-  case: 'case',
-  communication: 'communication',
-  reference: 'reference number',
-  attachment: 'attachment',
-};
+import { formatCount, RECORD_NOUNS } from './counts';
 
 const instantHint = 'Use a time with its zone, like 2027-01-16T14:30:00Z.';
 
@@ -82,7 +70,7 @@ export const archiveStrings = {
     files: 'Attached files brought back',
   },
   recordCount: (recordType: RecordType, count: number) =>
-    formatCount(count, recordNouns[recordType]),
+    formatCount(count, RECORD_NOUNS[recordType]),
   fileCount: (count: number) => formatCount(count, 'file'),
 
   elementNames: {

@@ -4,6 +4,7 @@ import {
   createView,
   DIRECTORY_HEADER,
   END_RECORD,
+  LOCAL_HEADER,
   readRange,
   readRecord,
   ZIP64_END_RECORD,
@@ -17,7 +18,7 @@ export interface ZipEntry {
   crc: number;
   size: number;
   compressedSize: number;
-  headerOffset: number;
+  dataOffset: number;
 }
 
 const MAX_COMMENT_SIZE = 0xffff;
@@ -34,7 +35,7 @@ export async function listZipEntries(source: ByteSource): Promise<ZipEntry[]> {
   const entries: ZipEntry[] = [];
   let offset = directory.offset;
 
-  while (entries.length < directory.entryCount) {
+  while (offset < directory.offset + directory.size) {
     const header = await readRecord(source, offset, DIRECTORY_HEADER);
     const nameSize = header.getUint16(28, true);
     const extraSize = header.getUint16(30, true);
@@ -46,19 +47,31 @@ export async function listZipEntries(source: ByteSource): Promise<ZipEntry[]> {
       return value === ZIP64_SIZE_MARKER ? (zip64Values.shift() ?? value) : value;
     };
 
+    const name = new TextDecoder().decode(fields.subarray(0, nameSize));
     entries.push({
-      name: new TextDecoder().decode(fields.subarray(0, nameSize)),
+      name,
       isEncrypted: (header.getUint16(8, true) & 1) === 1,
       compressionMethod: header.getUint16(10, true),
       crc: header.getInt32(16, true),
       // The ZIP64 extra field lists these three in this order.
       size: readSize(24),
       compressedSize: readSize(20),
-      headerOffset: readSize(42),
+      dataOffset: await findDataOffset(source, readSize(42), name),
     });
     offset += DIRECTORY_HEADER.size + nameSize + extraSize + commentSize;
   }
   return entries;
+}
+
+/** No CRC covers a name, so its copy in the local header is what reveals damage to it. */
+async function findDataOffset(source: ByteSource, headerOffset: number, expectedName: string) {
+  const header = await readRecord(source, headerOffset, LOCAL_HEADER);
+  const nameOffset = headerOffset + LOCAL_HEADER.size;
+  const nameBytes = await readRange(source, nameOffset, header.getUint16(26, true));
+  if (new TextDecoder().decode(nameBytes) !== expectedName) {
+    throw new ZipError('damaged', `Entry "${expectedName}" has another name in its local header.`);
+  }
+  return nameOffset + nameBytes.length + header.getUint16(28, true);
 }
 
 async function locateDirectory(source: ByteSource) {
@@ -67,12 +80,12 @@ async function locateDirectory(source: ByteSource) {
   const entryCount = endRecord.getUint16(10, true);
   const offset = endRecord.getUint32(16, true);
   if (entryCount !== ZIP64_COUNT_MARKER && offset !== ZIP64_SIZE_MARKER) {
-    return { entryCount, offset };
+    return { size: endRecord.getUint32(12, true), offset };
   }
 
   const locator = await readRecord(source, endOffset - ZIP64_LOCATOR.size, ZIP64_LOCATOR);
   const zip64Record = await readRecord(source, readUint64(locator, 8), ZIP64_END_RECORD);
-  return { entryCount: readUint64(zip64Record, 32), offset: readUint64(zip64Record, 48) };
+  return { size: readUint64(zip64Record, 40), offset: readUint64(zip64Record, 48) };
 }
 
 async function findEndRecordOffset(source: ByteSource): Promise<number> {

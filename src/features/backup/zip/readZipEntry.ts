@@ -3,7 +3,7 @@ import { Inflate, ZipPassThrough } from 'fflate';
 import { CHUNK_SIZE, type ByteSource, type ChunkHandler } from './byteSource';
 import type { ZipEntry } from './listZipEntries';
 import { ZipError } from './ZipError';
-import { LOCAL_HEADER, readRange, readRecord } from './zipRecords';
+import { readRange } from './zipRecords';
 
 const STORED = 0;
 const DEFLATED = 8;
@@ -22,12 +22,6 @@ export async function readZipEntry(
   onChunk: ChunkHandler,
 ): Promise<void> {
   assertReadable(entry, maxSize);
-  const header = await readRecord(source, entry.headerOffset, LOCAL_HEADER);
-  const dataOffset =
-    entry.headerOffset +
-    LOCAL_HEADER.size +
-    header.getUint16(26, true) +
-    header.getUint16(28, true);
   const isDeflated = entry.compressionMethod === DEFLATED;
   const chunkSize = isDeflated ? DEFLATED_CHUNK_SIZE : CHUNK_SIZE;
   const inflateChunk = isDeflated ? createInflater(entry) : null;
@@ -38,7 +32,7 @@ export async function readZipEntry(
 
   for (let offset = 0; offset < entry.compressedSize; offset += chunkSize) {
     const length = Math.min(chunkSize, entry.compressedSize - offset);
-    const input = await readRange(source, dataOffset + offset, length);
+    const input = await readRange(source, entry.dataOffset + offset, length);
     const isLast = offset + length === entry.compressedSize;
     for (const chunk of inflateChunk?.(input, isLast) ?? [input]) {
       checksum.push(chunk);

@@ -71,6 +71,13 @@ test('rejects an entry with a changed byte', async () => {
   await expect(readZip(bytes)).rejects.toMatchObject({ code: 'damaged' });
 });
 
+test('rejects a changed name in the central directory', async () => {
+  const bytes = await writeZip({ 'a.txt': 'letter' });
+  bytes[Buffer.from(bytes).lastIndexOf('a.txt')] = 0;
+
+  await expect(readZip(bytes)).rejects.toMatchObject({ code: 'damaged' });
+});
+
 test('rejects an entry that inflates past the limit despite its declared size', async () => {
   const bytes = zipSync({ 'a.txt': new Uint8Array(MAX_SIZE + 1) });
   createView(bytes).setUint32(Buffer.from(bytes).indexOf('PK\x01\x02') + 24, 10, true);
