@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SAMPLE_JPEG } from '../../../dev/sampleJpeg';
 import { addAttachment } from '../../../test/builders';
@@ -82,6 +82,15 @@ describe('the viewer', () => {
         { uri: expect.stringMatching(/\/Letter\.pdf$/), mimeType: 'application/pdf' },
       ]),
     );
+  });
+
+  test('offers another app when an image cannot be displayed', async () => {
+    const id = await fixture.attach({ name: 'Member card.jpg', content: SAMPLE_JPEG });
+    await renderApp(fixture.app, `/attachment/${id}`);
+
+    fireEvent(await screen.findByLabelText('Member card'), 'error');
+
+    expect(await screen.findByRole('button', { name: 'Open in another app' })).toBeOnTheScreen();
   });
 
   test('offers another app instead of displaying a protected PDF', async () => {

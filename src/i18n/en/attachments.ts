@@ -53,7 +53,7 @@ export const attachmentsStrings = {
     zoomOut: 'Zoom out',
     noPreviewTitle: 'This file cannot be shown here',
     noPreviewMessage:
-      'It may need a password, or it may be damaged. It is saved, and another app may be able to open it.',
+      'It is saved, but it needs a password or is damaged. Another app may open it.',
     openElsewhere: 'Open in another app',
   },
   missing: {
