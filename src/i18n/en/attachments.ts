@@ -20,11 +20,11 @@ export const attachmentsStrings = {
   sheet: {
     title: 'Attach',
     scan: 'Scan',
-    scanDetail: 'Photograph each page to make one PDF',
+    scanDetail: 'Turn paper pages into a PDF',
     importFile: 'Import a file',
     importFileDetail: 'A PDF or an image, up to 25 MB',
     choosePhoto: 'Choose a photo',
-    choosePhotoDetail: 'The app sees only the photo you choose',
+    choosePhotoDetail: 'From your photo library',
   },
   cameraDenied: {
     title: 'Camera access is off',
