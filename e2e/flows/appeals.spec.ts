@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
+import { swipeLeft } from '../support/swipeLeft';
 import { expect, test } from '../support/test';
 
 const DEADLINE_BANNER = /^[A-Za-z -]+ · (\d+ days? left|Due today|Overdue \d+ days?)$/;
@@ -153,4 +154,24 @@ test('a call note is still there after a restart', async ({ app, page }) => {
   await expect(page.getByRole('textbox', { name: 'Note for this call' })).toHaveValue(
     'On hold since 10.',
   );
+});
+
+test.describe('a swipe deletes', () => {
+  test.use({ hasTouch: true });
+
+  for (const [recordType, name] of Object.entries({
+    case: /^Step therapy/,
+    communication: /^Call with Example Health/,
+    reference: /^Copy Authorization number/,
+  })) {
+    test(`a ${recordType}`, async ({ app, page }) => {
+      await app.open(`/request/${SAMPLE_IDS.adalimumabRequest}`, { hasSampleRecords: true });
+      const row = page.getByRole('button', { name });
+
+      await swipeLeft(row);
+      await pressButton(page, 'Delete');
+
+      await expect(row).toHaveCount(0);
+    });
+  }
 });

@@ -10,6 +10,10 @@ defineScreens('references', {
     await page.getByRole('button', { name: /^Copy Authorization number/ }).click();
     await expect(page.getByText('Authorization number copied')).toBeVisible();
   },
+  'section-scrolled': async ({ app, page }) => {
+    await app.open(`/request/${SAMPLE_IDS.adalimumabRequest}`, SAMPLES);
+    await page.getByText('Reference numbers').evaluate((title) => title.scrollIntoView());
+  },
   'form-error': async ({ app, page }) => {
     await app.open(`/reference/new?ownerType=case&ownerId=${SAMPLE_IDS.complaint}`, SAMPLES);
     await page.getByRole('button', { name: 'Save number' }).click();
