@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { darkColors, fontFamilies, lightColors } from './tokens';
 
@@ -7,7 +7,9 @@ export function createPaperTheme(isDark: boolean): MD3Theme {
   const inverseColors = isDark ? lightColors : darkColors;
 
   return {
-    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    // Paper's Babel plugin cannot map `MD3DarkTheme`, so importing it would bundle all of Paper.
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal' } }),
     colors: {
       primary: colors.primary,
