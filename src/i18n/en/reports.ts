@@ -86,7 +86,7 @@ export const reportsStrings = {
     notesDetail: 'Your notes on the treatment, the request and its cases',
     tooLargeTitle: 'The exhibits are too large',
     tooLarge: (size: string, limit: number) =>
-      `They add up to ${size}, and one packet holds ${limit} MB. Leave some out and send them separately.`,
+      `The exhibits add up to ${size}, and one packet holds ${limit} MB. Leave some out and send them separately.`,
   },
   viewer: {
     loading: 'Gathering the records',
