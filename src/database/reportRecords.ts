@@ -12,6 +12,7 @@ import type { AuthorizationRequest } from '@/domain/request';
 import type { StatusChange } from '@/domain/statusChange';
 import type { Treatment } from '@/domain/treatment';
 
+import { APPEALED_DENIAL_ID } from './appealedDenial';
 import type { Session } from './database';
 import {
   attachments,
@@ -25,6 +26,8 @@ import {
 } from './schema';
 
 export interface ReportCase extends Case {
+  /** Null unless the case is an appeal of a denial. */
+  appealedDenialId: string | null;
   references: ReferenceNumber[];
 }
 
@@ -104,7 +107,12 @@ export async function listReportRequests(
     .where(and(isNull(denials.deletedAt), inArray(denials.requestId, requestIds)))
     .orderBy(denials.decidedOn, denials.createdAt);
   const caseRows = await orm
-    .select(omitSearchText(getTableColumns(cases)))
+    .select({
+      ...omitSearchText(getTableColumns(cases)),
+      appealedDenialId: sql<
+        string | null
+      >`iif(${cases.type} = 'appeal', ${sql.raw(APPEALED_DENIAL_ID)}, NULL)`,
+    })
     .from(cases)
     .where(and(isNull(cases.deletedAt), inArray(cases.requestId, requestIds)))
     .orderBy(sql`coalesce(${cases.trialStart}, ${cases.filedOn}, ${cases.createdAt})`);

@@ -73,7 +73,7 @@ export function renderCase(
   { request, today }: EvidenceSource,
   exhibits: Exhibit[],
 ): Markup {
-  const denial = request.denials.find(({ id }) => id === record.denialId);
+  const denial = request.denials.find(({ id }) => id === record.appealedDenialId);
   const hasBeenFiled = isFiled(record, today);
   const filingDate = record.filedOn && formatDate(record.filedOn);
   return renderUnbroken([

@@ -28,12 +28,6 @@ export interface DenialEntry {
 
 const MAX_SHORT_PERIOD_MONTHS = 24;
 
-/** An appeal without `denialId` belongs to the latest denial decided by the day it was filed. */
-function findAppealedDenialId(appeal: Case, request: ReportRequest, today: CalendarDate) {
-  const filedBy = appeal.filedOn ?? appeal.decidedOn ?? today;
-  return appeal.denialId ?? request.denials.findLast(({ decidedOn }) => decidedOn <= filedBy)?.id;
-}
-
 function getDenialResult(denial: Denial, request: ReportRequest, appeals: Case[]): DenialResult {
   const outcomes = new Set(appeals.map((appeal) => appeal.outcome));
   const isApprovedLater = request.statusChanges.some(
@@ -48,10 +42,7 @@ function getDenialResult(denial: Denial, request: ReportRequest, appeals: Case[]
 
 function createEntry(denial: Denial, request: ReportRequest, today: CalendarDate): DenialEntry {
   const appeals = request.cases.filter(
-    (record) =>
-      record.type === 'appeal' &&
-      isFiled(record, today) &&
-      findAppealedDenialId(record, request, today) === denial.id,
+    (record) => record.appealedDenialId === denial.id && isFiled(record, today),
   );
   const result = getDenialResult(denial, request, appeals);
   return { denial, request, isAppealed: appeals.length > 0, result };
