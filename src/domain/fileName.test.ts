@@ -5,6 +5,7 @@ test.each([
   ['does not repeat the extension', 'Denial letter.PDF', 'Denial letter.pdf'],
   ['replaces path separators', '../40 mg/0.4 mL', '40 mg 0.4 mL.pdf'],
   ['replaces reserved characters', 'Q1: "why?" #2\n50%', 'Q1 why 2 50.pdf'],
+  ['replaces square brackets', 'Letter [signed]', 'Letter signed.pdf'],
   ['keeps non-Latin letters', 'Отказ 拒否', 'Отказ 拒否.pdf'],
   ['uses the app name for an empty title', ' .. ', 'Onrecord.pdf'],
 ])('%s', (_description, title, expected) => {

@@ -2,8 +2,11 @@
 const MAX_STEM_CODE_POINTS = 58;
 const DEFAULT_STEM = 'Onrecord';
 
-/** Characters that Windows, Android storage or a `file://` URI cannot hold, and control codes. */
-const UNSAFE_CHARACTERS = /[<>:"/\\|?*#%\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
+/**
+ * Characters that Windows, Android storage or a `file://` URI cannot hold, and control codes.
+ * expo-file-system leaves square brackets unencoded, and Android's URI parser throws on them.
+ */
+const UNSAFE_CHARACTERS = /[<>:"/\\|?*#%[\]\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]/gu;
 const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
 
 /**
