@@ -13,8 +13,9 @@ import { ViewerFrame, type ViewerProps } from './ViewerFrame';
 import { NO_ZOOM, panZoom, scaleZoom } from './zoomGeometry';
 
 const ZOOM_STEP = 2;
-// Android would otherwise decode at the unzoomed size, and small print would blur.
-const ANDROID_DECODING_PROPS = { resizeMethod: 'resize', resizeMultiplier: 3 } as const;
+// Both platforms decode an image at its layout size, which would blur small print when zoomed.
+// The image is therefore laid out this many times larger, and scaled down to fit.
+const DECODING_SCALE = 3;
 const ANIMATION_CONFIG = { duration: 180 };
 
 export function ImageViewer({ uri, name, shareButton, onError }: ViewerProps) {
@@ -74,9 +75,9 @@ export function ImageViewer({ uri, name, shareButton, onError }: ViewerProps) {
               aria-label={name}
               source={{ uri }}
               resizeMode="contain"
-              {...ANDROID_DECODING_PROPS}
+              resizeMethod="resize"
               onError={onError}
-              style={styles.fill}
+              style={styles.image}
             />
           </Animated.View>
         </View>
@@ -87,5 +88,11 @@ export function ImageViewer({ uri, name, shareButton, onError }: ViewerProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flex: 1, padding: spacing.md },
+  content: { flex: 1, margin: spacing.md, alignItems: 'center', justifyContent: 'center' },
+  image: {
+    position: 'absolute',
+    width: `${DECODING_SCALE * 100}%`,
+    height: `${DECODING_SCALE * 100}%`,
+    transform: [{ scale: 1 / DECODING_SCALE }],
+  },
 });
