@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createAppLifecycle } from './appLifecycle';
 import { createClock } from './clock';
@@ -24,6 +24,12 @@ test('the clock follows a time zone change without a restart', () => {
 test('the dial link holds only keypad characters', async () => {
   await createSystemLinks().dial('(800) 555-0142?body=text');
   expect(openURL).toHaveBeenCalledWith('tel:8005550142');
+});
+
+test('a rejected dial link is a failure, except on iOS, where it is a cancelled prompt', async () => {
+  jest.mocked(openURL).mockRejectedValueOnce(new Error('Unable to open URL: tel:8005550142'));
+  const [result] = await Promise.allSettled([createSystemLinks().dial('800-555-0142')]);
+  expect(result.status).toBe(Platform.OS === 'ios' ? 'fulfilled' : 'rejected');
 });
 
 test('an unknown app state is reported as inactive', () => {
