@@ -20,7 +20,10 @@ export function createDatabaseFile(): DatabaseFile {
       return openSqliteConnection('onrecord.db', directory.uri);
     },
     async keepAsDamagedCopy() {
-      getDatabaseDirectory().rename(`${DAMAGED_COPY_PREFIX}${Date.now()}`);
+      const copyDirectory = new Directory(recordsDirectory, `${DAMAGED_COPY_PREFIX}${Date.now()}`);
+      copyDirectory.create();
+      // Before Android 8, `rename` leaves the files of a directory behind without an error.
+      await getDatabaseDirectory().move(copyDirectory);
     },
     hasDamagedCopy: async () => listDamagedCopies().length > 0,
     async removeDamagedCopies() {
