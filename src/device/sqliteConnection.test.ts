@@ -5,12 +5,13 @@ import { openSqliteConnection } from './sqliteConnection';
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 const statement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
+const execAsync = jest.fn();
 
 beforeEach(() => {
   jest.resetAllMocks();
   jest
     .mocked(openDatabaseAsync)
-    .mockResolvedValue({ prepareAsync: async () => statement } as never);
+    .mockResolvedValue({ execAsync, prepareAsync: async () => statement } as never);
 });
 
 test('opens a connection that shares no native handle', async () => {
@@ -20,6 +21,11 @@ test('opens a connection that shares no native handle', async () => {
     { useNewConnection: true },
     'file:///records/database/',
   );
+});
+
+test('sets a busy timeout before any other statement', async () => {
+  await openSqliteConnection('onrecord.db');
+  expect(execAsync.mock.calls).toEqual([['PRAGMA busy_timeout = 5000']]);
 });
 
 test('binds the parameters and returns rows as arrays', async () => {
