@@ -25,8 +25,8 @@ export const lockStrings = {
   },
   setting: {
     title: 'App lock',
-    description: 'Asks for your face or fingerprint at launch and after a minute away.',
-    needsBiometrics: 'Set up face or fingerprint unlock in your phone’s settings to use this.',
+    description: 'Locks at launch and after a minute away',
+    needsBiometrics: 'Set up face or fingerprint unlock on this phone first.',
     enablePrompt: 'Turn on the app lock',
     disablePrompt: 'Turn off the app lock',
     changeFailed: 'The app lock was not changed. Try again.',
