@@ -14,10 +14,10 @@ function getDefaultPort() {
   return 20000 + (createHash('sha256').update(REPOSITORY_ROOT).digest().readUInt16BE() % 10000);
 }
 
-const port = Number(process.env.ONRECORD_PORT ?? getDefaultPort());
+export const PORT = Number(process.env.ONRECORD_PORT ?? getDefaultPort());
 
 const buildCommand = 'npx expo export --platform web dev';
-const serveCommand = `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${port}`;
+const serveCommand = `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`;
 
 export const baseConfig = defineConfig({
   outputDir: path.join(REPOSITORY_ROOT, 'test-results'),
@@ -26,7 +26,7 @@ export const baseConfig = defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL: `http://127.0.0.1:${port}`,
+    baseURL: `http://127.0.0.1:${PORT}`,
     viewport: LARGE_PHONE,
     locale: 'en-US',
     timezoneId: 'America/New_York',
@@ -42,7 +42,7 @@ export const baseConfig = defineConfig({
     command: process.env.ONRECORD_SKIP_BUILD ? serveCommand : `${buildCommand} && ${serveCommand}`,
     cwd: REPOSITORY_ROOT,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    url: `http://127.0.0.1:${port}`,
+    url: `http://127.0.0.1:${PORT}`,
     timeout: 600_000,
   },
 });
