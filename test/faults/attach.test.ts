@@ -8,20 +8,11 @@ import { SAMPLE_JPEG } from '../../dev/sampleJpeg';
 import { type AttachmentFixture, createAttachmentFixture } from '../createAttachmentFixture';
 import { createPdfBytes } from '../createPdfBytes';
 import { dumpDatabase } from '../dumpDatabase';
+import { injectFileFault } from './injectFileFault';
 
 type Operation = (fixture: AttachmentFixture) => Promise<unknown>;
 /** Makes the step at `stepIndex` fail. The returned function ends that, and tells whether it did. */
 type InjectFault = (fixture: AttachmentFixture, stepIndex: number) => () => boolean;
-
-const FILE_METHODS = [
-  'getSize',
-  'openReader',
-  'readBytes',
-  'readBase64',
-  'write',
-  'move',
-  'remove',
-] as const;
 
 const operations: Record<string, Operation> = {
   'importing a PDF': async ({ attach }) =>
@@ -41,20 +32,7 @@ const faults: Record<string, InjectFault> = {
     databaseFile.failStatementAt(stepIndex);
     return databaseFile.clearFault;
   },
-  file({ dependencies: { fileStore } }, stepIndex) {
-    const originalMethods = { ...fileStore };
-    let callCount = 0;
-    for (const name of FILE_METHODS) {
-      fileStore[name] = (...values: unknown[]) =>
-        callCount++ === stepIndex
-          ? Promise.reject(new Error(`Injected failure of ${name}`))
-          : Reflect.apply(originalMethods[name], undefined, values);
-    }
-    return () => {
-      Object.assign(fileStore, originalMethods);
-      return callCount > stepIndex;
-    };
-  },
+  file: ({ dependencies: { fileStore } }, stepIndex) => injectFileFault(fileStore, stepIndex),
 };
 
 /** One saved scan that awaits recognition, and two unsaved pages. */
