@@ -100,7 +100,7 @@ export const reportTextStrings = {
   },
   stepTherapy: {
     basis:
-      'A trial is in this period if any of its days is, or by the date it was added if it has no dates. Its length is the number of days from its start date to its end date.',
+      'A trial is in this period if any of its days is, or by the date it was added if it has no dates. Its length is the number of days from its start date to its end date, or to the date of this report while it is ongoing.',
     trials: 'Trials',
     drugs: 'Different drugs',
     completed: 'Ended',
@@ -112,6 +112,7 @@ export const reportTextStrings = {
     requiredFor: 'Required for',
     start: 'Start',
     end: 'End',
+    plannedEnd: (date: string) => `Planned end ${date}`,
     length: 'Length',
     weeks: (weekCount: number, dayCount: number) =>
       formatCount(weekCount, 'week') + (dayCount > 0 ? `, ${formatCount(dayCount, 'day')}` : ''),
@@ -166,12 +167,13 @@ export const reportTextStrings = {
     noWording: 'The wording of this denial was not recorded.',
     appeals: 'Appeals and complaints',
     concerns: 'Concerns',
-    notFiled: 'Not yet filed',
+    notFiled: 'Not filed',
     sentBy: 'Sent by',
     fileBy: 'File by',
     answerDue: 'Answer due',
     trials: 'Step therapy trials',
-    trialsNote: 'All trials recorded for this treatment. Length runs from start date to end date.',
+    trialsNote:
+      'All trials recorded for this treatment. Length runs from start date to end date, or to the date of this packet while a trial is ongoing.',
     callLog: 'Call and contact log',
     notes: 'Notes',
     index: 'Index of exhibits',

@@ -1,5 +1,6 @@
 import { type CalendarDate, countDaysBetween } from '@/domain/calendarDate';
 import { strings } from '@/i18n';
+import { formatDate } from '@/i18n/formatDate';
 import { joinDetails } from '@/i18n/joinDetails';
 
 import {
@@ -23,6 +24,14 @@ const MAX_TICK_COUNT = 6;
 
 function getDrugName({ record }: Trial): string {
   return record.stepDrug ?? text.notRecorded;
+}
+
+function renderEnd({ isOngoing, record: { trialEnd } }: Trial): Content {
+  if (!isOngoing) return formatOptionalDate(trialEnd);
+  return [
+    stepTherapy.ongoing,
+    renderDetail(trialEnd && stepTherapy.plannedEnd(formatDate(trialEnd))),
+  ];
 }
 
 function renderLength({ dayCount }: Trial): Content {
@@ -80,7 +89,7 @@ export function renderTrialTable(trials: Trial[]): Markup {
             renderDetail(joinDetails(request.treatment.patientName, request.insurer)),
           ],
           formatOptionalDate(record.trialStart),
-          trial.isOngoing ? stepTherapy.ongoing : formatOptionalDate(record.trialEnd),
+          renderEnd(trial),
           renderLength(trial),
         ],
         remark: record.stepResult ? stepTherapy.result(record.stepResult) : stepTherapy.noResult,

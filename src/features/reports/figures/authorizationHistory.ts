@@ -1,5 +1,6 @@
 import type { ReportRequest } from '@/database/reportRecords';
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '@/domain/calendarDate';
+import { groupBy } from '@/domain/groupBy';
 import { overlapsPeriod } from '@/domain/report';
 import { hasApprovalPeriod, isApprovalStatus } from '@/domain/requestStatus';
 
@@ -10,14 +11,14 @@ import {
   getOutcome,
   getRequestDate,
 } from './requestFacts';
-import { countMatches } from './statistics';
+import { countMatches, sortByDate } from './statistics';
 
 /** The days between an approval and its renewal. `dayCount` is 0 when they meet or overlap. */
 export interface RenewalGap {
   firstDate: CalendarDate;
   lastDate: CalendarDate;
   dayCount: number;
-  /** The renewal is not approved, so the gap runs through today. */
+  /** No later approval exists, so the gap runs through today. */
   isOpen: boolean;
 }
 
@@ -29,23 +30,47 @@ export interface HistoryEntry {
   gap: RenewalGap | null;
 }
 
-function findRenewalGap(
-  previous: ReportRequest | null,
-  renewal: ReportRequest,
+/** The approval that follows `previous` need not be its renewal: a new attempt may have won it. */
+function findNextApproval(
+  previous: ReportRequest,
+  lastDay: CalendarDate,
+  requests: ReportRequest[],
+) {
+  const laterApprovals = requests.filter(
+    ({ status, previousRequestId, approvedFrom, approvedUntil }) =>
+      hasApprovalPeriod(status) &&
+      (previousRequestId === previous.id || (approvedUntil ?? approvedFrom ?? '') > lastDay),
+  );
+  return sortByDate(laterApprovals, ({ approvedFrom }) => approvedFrom ?? '')[0];
+}
+
+/** `treatmentRequests` are all requests of the renewal's treatment. */
+function findGapAfter(
+  previous: ReportRequest,
+  treatmentRequests: ReportRequest[],
   today: CalendarDate,
 ): RenewalGap | null {
-  if (!previous?.approvedUntil || !hasApprovalPeriod(previous.status)) return null;
+  if (!previous.approvedUntil || !hasApprovalPeriod(previous.status)) return null;
   const firstDate = addCalendarDays(previous.approvedUntil, 1);
+  const nextApproval = findNextApproval(previous, previous.approvedUntil, treatmentRequests);
 
-  if (hasApprovalPeriod(renewal.status)) {
-    if (!renewal.approvedFrom) return null;
-    const dayCount = Math.max(0, countDaysBetween(firstDate, renewal.approvedFrom));
-    const lastDate = addCalendarDays(renewal.approvedFrom, -1);
+  if (nextApproval) {
+    if (!nextApproval.approvedFrom) return null;
+    const dayCount = Math.max(0, countDaysBetween(firstDate, nextApproval.approvedFrom));
+    const lastDate = addCalendarDays(nextApproval.approvedFrom, -1);
     return { firstDate, lastDate, dayCount, isOpen: false };
   }
-  if (renewal.status === 'withdrawn' || firstDate > today) return null;
+  if (firstDate > today) return null;
   const dayCount = countDaysBetween(firstDate, today) + 1;
   return { firstDate, lastDate: today, dayCount, isOpen: true };
+}
+
+/** Of several attempts at one renewal, only one reports the gap, so that its days count once. */
+function findReportingRenewal(attempts: ReportRequest[]) {
+  return (
+    attempts.find(({ status }) => hasApprovalPeriod(status)) ??
+    attempts.findLast(({ status }) => status !== 'withdrawn')
+  );
 }
 
 /** `allRequests` includes those outside the period, because a renewal refers back to them. */
@@ -54,25 +79,21 @@ export function computeAuthorizationHistory(
   { period, today, timeZone }: ReportContext,
 ) {
   const requestsById = new Map(allRequests.map((request) => [request.id, request]));
-  const lastRenewalIds = new Map(
-    allRequests.map((request) => [request.previousRequestId, request.id]),
-  );
+  const requestsByTreatmentId = groupBy(allRequests, ({ treatmentId }) => treatmentId);
+  const renewalsByPreviousId = groupBy(allRequests, ({ previousRequestId }) => previousRequestId);
   const requests = allRequests.filter((request) =>
     overlapsPeriod(period, getRequestDate(request, timeZone)),
   );
 
   const entries = requests.map((request): HistoryEntry => {
     const previousRequest = requestsById.get(request.previousRequestId ?? '') ?? null;
-    const gap = findRenewalGap(previousRequest, request, today);
-    // A later attempt at the same renewal reports the gap, and may have closed it.
-    const isSuperseded =
-      gap?.isOpen && lastRenewalIds.get(request.previousRequestId) !== request.id;
-    return {
-      request,
-      daysToDecision: countDaysToDecision(request),
-      previousRequest,
-      gap: isSuperseded ? null : gap,
-    };
+    const attempts = renewalsByPreviousId.get(request.previousRequestId) ?? [];
+    const treatmentRequests = requestsByTreatmentId.get(request.treatmentId) ?? [];
+    const gap =
+      previousRequest && findReportingRenewal(attempts) === request
+        ? findGapAfter(previousRequest, treatmentRequests, today)
+        : null;
+    return { request, daysToDecision: countDaysToDecision(request), previousRequest, gap };
   });
 
   return {

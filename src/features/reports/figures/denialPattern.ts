@@ -57,7 +57,7 @@ export function countDenialResults(entries: DenialEntry[]) {
   };
 }
 
-/** Returns the months of a short period, and otherwise those from the first date to the last. */
+/** Returns the months of a short period, and otherwise whole years, like the table below them. */
 function listChartMonths(
   sortedDates: CalendarDate[],
   { start, end }: ReportPeriod,
@@ -65,8 +65,8 @@ function listChartMonths(
   if (start && end && toMonthIndex(end) - toMonthIndex(start) < MAX_SHORT_PERIOD_MONTHS) {
     return listMonthStarts(start, end);
   }
-  const [firstDate, lastDate] = [sortedDates[0], sortedDates.at(-1)];
-  return firstDate && lastDate ? listMonthStarts(firstDate, lastDate) : [];
+  const [firstYear, lastYear] = [sortedDates[0]?.slice(0, 4), sortedDates.at(-1)?.slice(0, 4)];
+  return firstYear && lastYear ? listMonthStarts(`${firstYear}-01-01`, `${lastYear}-12-31`) : [];
 }
 
 export function computeDenialPattern(requests: ReportRequest[], { period, today }: ReportContext) {

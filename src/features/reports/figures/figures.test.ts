@@ -102,6 +102,39 @@ describe('authorization history', () => {
     expect(await findGap(requestId)).toBeNull();
   });
 
+  describe('after an approval that ended on 2026-09-30', () => {
+    const LATER_APPROVAL = { status: 'approved', approvedFrom: '2026-10-11' } as const;
+    let previousRequestId: string;
+
+    beforeEach(async () => {
+      previousRequestId = await addRequest(database, ids.imagingId, {
+        status: 'approved',
+        approvedUntil: '2026-09-30',
+      });
+    });
+
+    test('ends the gap of a denied renewal when a new request is approved', async () => {
+      const deniedId = await addRequest(database, ids.imagingId, {
+        previousRequestId,
+        status: 'denied',
+      });
+      await addRequest(database, ids.imagingId, LATER_APPROVAL);
+
+      expect(await findGap(deniedId)).toMatchObject({ dayCount: 10, isOpen: false });
+    });
+
+    test('has no gap for a draft that was added after the approved renewal', async () => {
+      await addRequest(database, ids.imagingId, { previousRequestId, ...LATER_APPROVAL });
+      const draftId = await addRequest(database, ids.imagingId, {
+        previousRequestId,
+        status: 'draft',
+        submittedOn: null,
+      });
+
+      expect(await findGap(draftId)).toBeNull();
+    });
+  });
+
   test('includes a request submitted on either end of the period', async () => {
     const { entries } = await loadHistory({ start: '2026-03-01', end: '2026-06-20' });
 
@@ -149,6 +182,10 @@ describe('denial pattern', () => {
     expect(byMonth.map(({ items }) => items.length)).toEqual([0, 0, 1, 0, 0, 2, 0, 0, 0, 0, 1, 0]);
   });
 
+  test('has whole years of months when the period is all dates', async () => {
+    expect((await loadPattern()).byMonth).toHaveLength(12);
+  });
+
   test('assigns an appeal without a denial to the latest denial before it', async () => {
     await addCase(database, ids.twiceDeniedId, { filedOn: '2026-06-10' });
 
@@ -181,6 +218,17 @@ describe('step therapy', () => {
 
   test('includes a trial that started before the period and continues in it', async () => {
     expect(await listLengths(getYearPeriod('2027'))).toEqual([['Sulfasalazine', 30]]);
+  });
+
+  test('measures a trial with a planned end only to today', async () => {
+    await addCase(database, ids.deniedId, {
+      type: 'step_therapy',
+      stepDrug: 'Naproxen',
+      trialStart: '2027-01-01',
+      trialEnd: '2027-03-26',
+    });
+
+    expect(await listLengths(ALL_DATES)).toContainEqual(['Naproxen', 10]);
   });
 
   test('gives no length to a closed trial without an end date', async () => {

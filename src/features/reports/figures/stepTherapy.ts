@@ -12,7 +12,7 @@ export interface Trial {
   firstDate: CalendarDate;
   /** Today for an ongoing trial. */
   lastDate: CalendarDate;
-  /** Started, still open and without an end date. */
+  /** Started, and either its end date is ahead or it has none and is still open. */
   isOngoing: boolean;
   /** Null unless the start is known, and the end is known or the trial is ongoing. */
   dayCount: number | null;
@@ -21,7 +21,8 @@ export interface Trial {
 function createTrial(record: ReportCase, request: ReportRequest, context: ReportContext): Trial {
   const { trialStart, trialEnd, outcome } = record;
   const { today, timeZone } = context;
-  const isOngoing = trialStart !== null && trialStart <= today && !trialEnd && outcome === 'open';
+  const hasStarted = trialStart !== null && trialStart <= today;
+  const isOngoing = hasStarted && (trialEnd ? trialEnd > today : outcome === 'open');
   const endDate = isOngoing ? today : trialEnd;
   const firstDate = trialStart ?? trialEnd ?? getCalendarDate(record.createdAt, timeZone);
   const dayCount = trialStart && endDate ? countDaysBetween(trialStart, endDate) : null;
