@@ -6,7 +6,7 @@ const BACKUP_PATH = 'test/fixtures/version-1/backup.zip';
 const CLOCK_OPTIONS = ['--now', '2027-01-11T15:00:00Z', '--time-zone', 'America/New_York'];
 
 function inspectArchive(...options: string[]) {
-  const command = ['run', '--silent', 'archive:inspect', '--', ...options, ...CLOCK_OPTIONS];
+  const command = ['run', '--silent', 'archive:inspect', '--', ...CLOCK_OPTIONS, ...options];
   return spawnSync('npm', command, { encoding: 'utf8' });
 }
 
@@ -27,6 +27,12 @@ test('prints the matching timeline events', () => {
   const { stdout } = inspectArchive(BACKUP_PATH, '--search', 'c55120');
 
   expect(JSON.parse(stdout)).toEqual([{ type: 'communication', id: SAMPLE_IDS.adalimumabCall }]);
+});
+
+test('reads a date without an offset in the given time zone', () => {
+  const { stdout } = inspectArchive(BACKUP_PATH, '--now', '2027-01-12');
+
+  expect(JSON.parse(stdout).exportedAt).toBe('2027-01-12T05:00:00.000Z');
 });
 
 test('exits 1 with the user message for a rejected file', () => {

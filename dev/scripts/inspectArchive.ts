@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
+
+import { tz } from '@date-fns/tz';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 
 import { readArchive } from '@/database/archiveExport';
 import type { Session } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
 import { listOpenDeadlines } from '@/database/openDeadlines';
 import { listTimelinePage } from '@/database/timeline';
-import { instantSchema } from '@/domain/fieldSchemas';
 import { encodeArchive } from '@/features/archive/encodeArchive';
 import { importFile } from '@/features/backup/importFile';
 import { createMarkdownBlocks } from '@/features/export/markdown/createMarkdownBlocks';
@@ -20,6 +19,8 @@ import { runLaunchTasks } from '@/startup/launchTasks';
 import { createFakeClock } from '../clock.fake';
 import { createMemoryDatabaseFile } from '../node/databaseFile';
 import { createNodeFileStore } from '../node/fileStore';
+import { resolveInputUri } from './argumentPaths';
+import { runScript } from './runScript';
 
 const USAGE =
   'Usage: npm run archive:inspect -- FILE... [--now ISO] [--time-zone ZONE] ' +
@@ -50,6 +51,13 @@ async function formatMatches(session: Session, searchText: string): Promise<stri
   return formatJson(events.map(({ type, id }) => ({ type, id })));
 }
 
+/** A date, or a time without an offset, is read in `timeZone`. */
+function parseNow(text: string, timeZone: string): Date {
+  const now = parseISO(text, { in: tz(timeZone) });
+  if (isValid(now)) return new Date(now.getTime());
+  throw new Error(`--now must be like 2027-01-11T15:00:00Z, received "${text}"`);
+}
+
 function parseOptions() {
   const { values, positionals: filePaths } = parseArgs({
     allowPositionals: true,
@@ -64,20 +72,19 @@ function parseOptions() {
   const formatter = FORMATTERS.get(values.format);
   if (filePaths.length === 0 || !formatter) throw new Error(USAGE);
 
-  const now = instantSchema.safeParse(values.now).data;
-  if (!now) throw new Error(`--now must be like 2027-01-11T15:00:00Z, received "${values.now}"`);
   // The constructor rejects an unknown zone, and defaults to that of the system.
   const dateFormat = new Intl.DateTimeFormat('en-US', { timeZone: values['time-zone'] });
+  const { timeZone } = dateFormat.resolvedOptions();
 
   return {
     filePaths,
-    clock: createFakeClock(now, dateFormat.resolvedOptions().timeZone),
+    clock: createFakeClock(parseNow(values.now, timeZone), timeZone),
     formatOutput:
       search === undefined ? formatter : (session: Session) => formatMatches(session, search),
   };
 }
 
-async function inspectArchives(temporaryDirectory: string): Promise<string> {
+async function inspectArchives(temporaryDirectory: string): Promise<void> {
   const { filePaths, clock, formatOutput } = parseOptions();
   const services = {
     clock,
@@ -88,25 +95,10 @@ async function inspectArchives(temporaryDirectory: string): Promise<string> {
   const database = await openDatabase({ ...services, databaseFile, isPro: async () => false });
 
   for (const filePath of filePaths) {
-    // npm runs a script in the package root, and sets INIT_CWD to where it was called.
-    const absolutePath = path.resolve(process.env.INIT_CWD ?? '', filePath);
-    if (!(await stat(absolutePath)).isFile()) throw new Error(`"${filePath}" is not a file`);
-    await importFile({ ...services, database }, pathToFileURL(absolutePath).href);
+    await importFile({ ...services, database }, resolveInputUri(filePath));
   }
   await runLaunchTasks({ ...services, database });
-  return database.read(formatOutput);
+  process.stdout.write(await database.read(formatOutput));
 }
 
-async function main(): Promise<void> {
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'onrecord-inspect-'));
-  try {
-    process.stdout.write(await inspectArchives(temporaryDirectory));
-  } catch (error) {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-  } finally {
-    await rm(temporaryDirectory, { recursive: true, force: true });
-  }
-}
-
-void main();
+void runScript(inspectArchives);

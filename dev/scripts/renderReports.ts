@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { copyFile, mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { copyFile, mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
 import type { Dependencies } from '@/database/dependencies';
 import { openDatabase } from '@/database/openDatabase';
 import { listReportRequests } from '@/database/reportRecords';
-import { expireApprovals } from '@/database/requestStatus';
 import { ALL_DATES, REPORT_KINDS, type ReportKind, type ReportSelection } from '@/domain/report';
-import { importArchiveText } from '@/features/archive/importArchiveText';
 import { attachFile } from '@/features/attachments/attachFile';
+import { importFile } from '@/features/backup/importFile';
 import { createReportPdf, type ReportDependencies } from '@/features/reports/createReportPdf';
 import {
   getDefaultEvidenceSelection,
@@ -25,6 +22,8 @@ import { createMemoryDatabaseFile } from '../node/databaseFile';
 import { createNodeFileStore } from '../node/fileStore';
 import { createNodeImageEditor } from '../node/imageEditor';
 import { launchChromiumPdfPrinter } from '../node/pdfPrinter';
+import { resolveArgumentPath, resolveInputUri } from './argumentPaths';
+import { runScript } from './runScript';
 
 type ScriptDependencies = ReportDependencies & Pick<Dependencies, 'createId'>;
 
@@ -49,7 +48,7 @@ async function attachCopy(dependencies: ScriptDependencies, requestId: string, f
   const { fileStore } = dependencies;
   // `attachFile` removes the file that it is given.
   const uri = fileStore.createTemporaryUri('picked');
-  await fileStore.copy(pathToFileURL(filePath).href, uri);
+  await fileStore.copy(resolveInputUri(filePath), uri);
   const owner = { ownerType: 'request', ownerId: requestId } as const;
   await attachFile(dependencies, owner, { uri, name: path.basename(filePath) }).catch(
     (error: unknown) => console.warn(`${filePath}: not attached (${String(error)})`),
@@ -93,7 +92,7 @@ async function writeReports(
   }
 }
 
-async function renderReports(): Promise<void> {
+async function renderReports(temporaryDirectory: string): Promise<void> {
   const { values } = parseArgs({
     options: {
       archive: { type: 'string' },
@@ -104,32 +103,24 @@ async function renderReports(): Promise<void> {
   const { archive, 'output-directory': outputDirectory, attach } = values;
   if (!archive || !outputDirectory) throw new Error(USAGE);
 
-  const database = await openDatabase({
-    databaseFile: createMemoryDatabaseFile(),
-    clock: createFakeClock(new Date(), Intl.DateTimeFormat().resolvedOptions().timeZone),
-    createId: randomUUID,
-    isPro: async () => true,
-  });
-  await importArchiveText(database, await readFile(archive, 'utf8'));
-  await database.write(expireApprovals);
-
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'onrecord-reports-'));
+  const clock = createFakeClock(new Date(), Intl.DateTimeFormat().resolvedOptions().timeZone);
   const fileStore = createNodeFileStore(temporaryDirectory);
+  const services = { clock, createId: randomUUID, fileStore };
+  const databaseFile = createMemoryDatabaseFile();
+  const database = await openDatabase({ ...services, databaseFile, isPro: async () => true });
+  await importFile({ ...services, database }, resolveInputUri(archive));
+
   const imageEditor = createNodeImageEditor(fileStore);
   const pdfPrinter = await launchChromiumPdfPrinter(fileStore);
   try {
     await writeReports(
-      { database, fileStore, imageEditor, pdfPrinter, createId: randomUUID },
-      outputDirectory,
+      { ...services, database, imageEditor, pdfPrinter },
+      resolveArgumentPath(outputDirectory),
       attach,
     );
   } finally {
     await pdfPrinter.close();
-    await rm(temporaryDirectory, { recursive: true });
   }
 }
 
-renderReports().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+void runScript(renderReports);
