@@ -116,6 +116,17 @@ test.each([
   expect(statusChanges).toMatchObject([expectedChange]);
 });
 
+test('a partial approval without history is linked to its partial denial', async () => {
+  const content = createMinimalArchive({
+    request: { status: 'partially_approved' },
+    denial: { isPartial: true },
+  });
+
+  const { statusChanges } = await importAndExport(content);
+
+  expect(statusChanges).toMatchObject([{ denialId: ARCHIVE_IDS.denial }]);
+});
+
 test('an approval that has ended is imported as expired', async () => {
   const request = { status: 'approved', approvedUntil: '2027-01-10' };
 

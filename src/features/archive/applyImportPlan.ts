@@ -26,7 +26,7 @@ export async function applyImportPlan(
   const advanceProgress = createProgressCounter(countWrites(plan), options);
   await deferForeignKeys(session);
   for (const batchId of plan.deletionBatchIds) await restoreBatch(session, batchId);
-  await removeStatusChanges(session, plan.undoneChangeIds);
+  await removeStatusChanges(session, plan.replacedChangeIds);
 
   for (const collection of COLLECTIONS) {
     const records = plan.writes[collection];

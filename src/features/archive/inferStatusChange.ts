@@ -1,6 +1,6 @@
 import type { ArchiveRecord } from '@/domain/archive';
 import { type CalendarDate, getCalendarDate, getNextInstant } from '@/domain/calendarDate';
-import { isApprovalStatus, type RecordedStatus } from '@/domain/requestStatus';
+import { isApprovalStatus, isDecisionStatus, type RecordedStatus } from '@/domain/requestStatus';
 
 type Request = ArchiveRecord<'requests'>;
 type Denial = ArchiveRecord<'denials'>;
@@ -36,6 +36,12 @@ function findChangeDate(request: Request, lastDenial?: Denial): CalendarDate | n
   }
 }
 
+function isCausedBy(denial: Denial, status: RecordedStatus, changedOn: CalendarDate): boolean {
+  const isDenialStatus =
+    status === 'denied' || (status === 'partially_approved' && denial.isPartial);
+  return isDenialStatus && changedOn === denial.decidedOn;
+}
+
 /**
  * Returns the status change that brings `history` to the status of `request`, for a file that has
  * no history of it. Returns null if `history` already ends in that status.
@@ -55,8 +61,12 @@ export function inferStatusChange(
 
   const lastDenial = findLatest(denials, ({ decidedOn }) => decidedOn);
   const fallbackInstant = status === 'draft' ? request.createdAt : request.updatedAt;
-  const changedOn =
+  const inferredDate =
     findChangeDate(request, lastDenial) ?? getCalendarDate(fallbackInstant, timeZone);
+  // The change follows `history`, so it cannot predate a decision in it.
+  const changedOn = history
+    .filter((change) => isDecisionStatus(change.status))
+    .reduce((date, change) => (change.changedOn > date ? change.changedOn : date), inferredDate);
   const createdAt = lastChange
     ? getNextInstant(lastChange.createdAt, request.updatedAt)
     : request.updatedAt;
@@ -66,7 +76,7 @@ export function inferStatusChange(
     requestId: request.id,
     status,
     changedOn,
-    denialId: status === 'denied' ? (lastDenial?.id ?? null) : null,
+    denialId: lastDenial && isCausedBy(lastDenial, status, changedOn) ? lastDenial.id : null,
     createdAt,
     updatedAt: createdAt,
   };

@@ -73,6 +73,29 @@ describe('over the minimal archive', () => {
     expect(statuses.sort()).toEqual(['approved', 'denied']);
   });
 
+  test('an approval without history closes the deadline of a denial that the file lacks', async () => {
+    const request = { status: 'approved', approvedFrom: '2026-10-01', updatedAt: LATER };
+
+    await app.importJson({ ...createMinimalArchive({ request }), denials: [] });
+
+    expect(await app.database.read(listOpenDeadlines)).toEqual([]);
+  });
+
+  test('a newer history with no change in common removes none', async () => {
+    const change = {
+      id: ARCHIVE_IDS.other,
+      requestId: ARCHIVE_IDS.request,
+      status: 'withdrawn',
+      changedOn: '2027-01-09',
+    };
+    const request = { status: 'withdrawn', updatedAt: LATER };
+
+    await app.importJson({ ...createMinimalArchive({ request }), statusChanges: [change] });
+
+    const statuses = (await app.readArchive()).statusChanges.map(({ status }) => status);
+    expect(statuses.sort()).toEqual(['denied', 'withdrawn']);
+  });
+
   test('a communication follows its request to another treatment', async () => {
     const treatmentId = await addTreatment(app.database);
 
@@ -115,6 +138,15 @@ describe('over the minimal archive', () => {
       await otherApp.importContent(await app.exportArchive());
 
       expect(await otherApp.database.read(listOpenDeadlines)).toHaveLength(1);
+    });
+
+    test('the preview of a newer archive counts the change that it replaces', async () => {
+      const otherApp = await createTransferFixture();
+      await otherApp.importContent(approvedArchive);
+
+      const preview = await otherApp.importContent(await app.exportArchive());
+
+      expect(preview.replacedChangeCount).toBe(1);
     });
   });
 });

@@ -19,7 +19,7 @@ export async function planHistory(
   archive: ParsedArchive,
   { comparisons }: Classification,
   writes: ArchiveCollections,
-): Promise<{ changes: StatusChange[]; undoneChangeIds: string[] }> {
+): Promise<{ changes: StatusChange[]; replacedChangeIds: string[] }> {
   const fields = listArchivedFields('statusChanges');
   const localChanges = await selectFields<StatusChange>(session, 'statusChanges', fields);
   const localHistories = groupBy(localChanges, ({ requestId }) => requestId);
@@ -38,18 +38,20 @@ export async function planHistory(
       comparisons.statusChanges.get(id) === 'newer' ||
       comparisons.requests.get(requestId) !== 'older',
   );
-  const undoneChangeIds: string[] = [];
+  const replacedChangeIds: string[] = [];
 
   for (const request of writes.requests) {
     const history = localHistories.get(request.id) ?? [];
     if (requestIdsWithHistory.has(request.id)) {
-      const undoneChanges = history.filter(({ id }) => !comparisons.statusChanges.has(id));
-      undoneChangeIds.push(...undoneChanges.map(({ id }) => id));
+      const absentChanges = history.filter(({ id }) => !comparisons.statusChanges.has(id));
+      // An undo keeps the first change, so a history with none in common has undone nothing.
+      const isSameHistory = absentChanges.length < history.length;
+      if (isSameHistory) replacedChangeIds.push(...absentChanges.map(({ id }) => id));
     } else {
       const denials = incomingDenials.get(request.id) ?? [];
       const change = inferStatusChange(request, denials, history, session.timeZone);
       if (change) changes.push(change);
     }
   }
-  return { changes, undoneChangeIds };
+  return { changes, replacedChangeIds };
 }

@@ -23,7 +23,8 @@ export type OutcomeCounts = Record<Outcome, Partial<Record<RecordType, number>>>
 
 export interface ImportPlan {
   writes: ArchiveCollections;
-  undoneChangeIds: string[];
+  /** The local status changes that the history of a newer request lacks. */
+  replacedChangeIds: string[];
   deletionBatchIds: string[];
   /** The attachments of the file that are not skipped. */
   attachments: ArchiveRecord<'attachments'>[];
@@ -79,7 +80,7 @@ export async function planImport(session: Session, archive: ParsedArchive): Prom
 
   return {
     writes,
-    undoneChangeIds: history.undoneChangeIds,
+    replacedChangeIds: history.replacedChangeIds,
     deletionBatchIds: [...classification.deletionBatchIds],
     attachments: archive.collections.attachments
       .map(({ record }) => record)

@@ -12,6 +12,7 @@ const stringifyWith = (overrides: Parameters<typeof createMinimalArchive>[0]) =>
 const cases: [description: string, content: string | Uint8Array, message: RegExp][] = [
   ['an empty file', '', /is empty/],
   ['a truncated file', JSON.stringify(archive).slice(0, -20), /cut off or damaged/],
+  ['a file truncated inside a character', Buffer.from('{"name": "Zoë').subarray(0, -1), /cut off/],
   ['plain text', 'Dear member,', /not an Onrecord archive/],
   ['a JSON array', '[1, 2]', /not an Onrecord archive/],
   ['other JSON', '{"name": "onrecord"}', /not an Onrecord archive/],

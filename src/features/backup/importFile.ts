@@ -17,6 +17,7 @@ export interface ImportPreview extends FilePlan {
   file: ImportFile;
   counts: OutcomeCounts;
   hasChanges: boolean;
+  replacedChangeCount: number;
 }
 
 /** Changes nothing. Throws `TransferError` if `file` does not fit the local records. */
@@ -29,7 +30,13 @@ export function previewImport(
     const filePlan = await planFiles(session, fileStore, plan.attachments, file.backupIndex);
     const changeCount =
       countWrites(plan) + plan.deletionBatchIds.length + filePlan.restorableFiles.length;
-    return { ...filePlan, file, counts: plan.counts, hasChanges: changeCount > 0 };
+    return {
+      ...filePlan,
+      file,
+      counts: plan.counts,
+      hasChanges: changeCount > 0,
+      replacedChangeCount: plan.replacedChangeIds.length,
+    };
   });
 }
 

@@ -25,7 +25,10 @@ function decodeText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new TransferError(strings.archive.errors.notUtf8);
+    const text = new TextDecoder().decode(bytes);
+    const endsInsideCharacter = text.indexOf('\uFFFD') === text.length - 1;
+    const { damagedJson, notUtf8 } = strings.archive.errors;
+    throw new TransferError(endsInsideCharacter ? damagedJson : notUtf8);
   }
 }
 

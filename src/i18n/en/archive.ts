@@ -43,6 +43,9 @@ export const archiveStrings = {
   noAttachments: 'An archive holds the names of attached files, not the files themselves.',
   willBeMissing: (count: number) => `${formatCount(count, 'file')} will be listed as missing.`,
   notInBackupTitle: 'Some files are not in this backup',
+  replacedHistoryTitle: 'The file has a newer status history',
+  replacedHistory: (count: number) =>
+    `It will replace ${formatCount(count, 'status change')} on this phone. Denials, appeals and communications stay.`,
   importAction: 'Import',
   restoreAction: 'Restore backup',
   importedTitle: 'Import finished',
