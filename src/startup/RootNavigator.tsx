@@ -18,6 +18,8 @@ export function RootNavigator() {
     <Stack
       screenOptions={{
         headerShown: false,
+        // From iOS 26 a swipe anywhere goes back, which takes the drag from an open swipe row.
+        fullScreenGestureEnabled: false,
         animation: isMotionReduced ? 'none' : 'default',
         contentStyle: { backgroundColor: colors.background },
       }}

@@ -7,7 +7,6 @@ import { strings } from '@/i18n';
 import { Button } from '@/ui/Button';
 import { FieldError } from '@/ui/FieldError';
 import { HeroScreen } from '@/ui/HeroScreen';
-import { HeroTitle } from '@/ui/HeroTitle';
 import { ListRow } from '@/ui/ListRow';
 import { PaperIllustration } from '@/ui/PaperIllustration';
 import { RowGroup } from '@/ui/RowGroup';
@@ -34,7 +33,9 @@ export function WelcomeScreen() {
               <PaperIllustration width={300} />
             </View>
           )}
-          <HeroTitle title={text.headline} />
+          <Text variant="screenTitle" role="heading">
+            {text.headline}
+          </Text>
         </View>
       }
       footer={
