@@ -14,7 +14,8 @@ import { loadSampleRecords } from '../../dev/sampleRecords';
 import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
 import { createTestDatabase } from '../createTestDatabase';
 import { dumpDatabase } from '../dumpDatabase';
-import { injectDatabaseFaults } from './injectDatabaseFaults';
+import { expectAtomicity } from './expectAtomicity';
+import { injectDatabaseFaults, injectStatementFault } from './injectDatabaseFaults';
 
 const requestId = SAMPLE_IDS.adalimumabRequest;
 const appeal = caseSchema.parse({ requestId, type: 'appeal', outcome: 'open' });
@@ -44,14 +45,11 @@ test.each(Object.entries(writes))(
     const databaseFile = injectDatabaseFaults(createMemoryDatabaseFile());
     const database = await createTestDatabase({ databaseFile });
     await database.write(loadSampleRecords);
-    const contentBefore = await dumpDatabase(database);
 
-    for (let statementIndex = 0; ; statementIndex += 1) {
-      databaseFile.failStatementAt(statementIndex);
-      const [result] = await Promise.allSettled([database.write(write)]);
-      if (!databaseFile.clearFault()) break;
-      expect([result.status, await dumpDatabase(database)]).toEqual(['rejected', contentBefore]);
-    }
-    expect(await dumpDatabase(database)).not.toEqual(contentBefore);
+    await expectAtomicity({
+      injectFault: (index) => injectStatementFault(databaseFile, index),
+      operation: () => database.write(write),
+      readState: () => dumpDatabase(database),
+    });
   },
 );

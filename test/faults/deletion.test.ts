@@ -5,6 +5,8 @@ import { deleteAllData, purgeBatches } from '@/features/deletion/purgeRecords';
 import { addRecordTree } from '../addRecordTree';
 import { createStorageDependencies } from '../createStorageDependencies';
 import { dumpDatabase } from '../dumpDatabase';
+import { expectAtomicity } from './expectAtomicity';
+import { injectStatementFault } from './injectDatabaseFaults';
 
 /** One live treatment, and its deleted denial with a stored file. */
 async function createFixture() {
@@ -37,17 +39,11 @@ it.each<[string, (fixture: Fixture) => Promise<unknown>]>([
   ['delete all data', (fixture) => deleteAllData(fixture)],
 ])('%s changes no row and no file when any statement fails', async (_name, runOperation) => {
   const fixture = await createFixture();
-  const stateBefore = await readState(fixture);
 
-  let statementIndex = 0;
-  for (; ; statementIndex += 1) {
-    fixture.databaseFile.failStatementAt(statementIndex);
-    const [result] = await Promise.allSettled([runOperation(fixture)]);
-    fixture.databaseFile.clearFault();
-    if (result.status === 'fulfilled') break;
-    expect(await readState(fixture)).toEqual(stateBefore);
-  }
-
-  expect(statementIndex).toBeGreaterThan(2);
-  expect(await readState(fixture)).not.toEqual(stateBefore);
+  await expectAtomicity({
+    injectFault: (index) => injectStatementFault(fixture.databaseFile, index),
+    operation: () => runOperation(fixture),
+    readState: () => readState(fixture),
+    hasCleanupSteps: true,
+  });
 });

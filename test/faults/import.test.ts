@@ -6,6 +6,8 @@ import { readSettings } from '@/services/settings';
 import { addRecordTree } from '../addRecordTree';
 import { createTransferFixture, type TransferFixture } from '../createTransferFixture';
 import { dumpDatabase } from '../dumpDatabase';
+import { expectAtomicity } from './expectAtomicity';
+import { injectStatementFault } from './injectDatabaseFaults';
 import { injectFileFault } from './injectFileFault';
 
 const TREATMENT_COUNT = 13;
@@ -13,10 +15,7 @@ const TREATMENT_COUNT = 13;
 type InjectFault = (app: TransferFixture, stepIndex: number) => () => boolean;
 
 const faults: Record<string, InjectFault> = {
-  database({ databaseFile }, stepIndex) {
-    databaseFile.failStatementAt(stepIndex);
-    return databaseFile.clearFault;
-  },
+  database: ({ databaseFile }, stepIndex) => injectStatementFault(databaseFile, stepIndex),
   file: ({ fileStore }, stepIndex) => injectFileFault(fileStore, stepIndex),
 };
 
@@ -29,22 +28,16 @@ async function readState({ database, fileStore, keyValueStore }: TransferFixture
   };
 }
 
-/** Fails each step of `operation` in turn, and expects no trace of it. Ends with a clean run. */
-async function expectAtomic(
+function expectAtomicTransfer(
   app: TransferFixture,
   injectFault: InjectFault,
   operation: () => Promise<unknown>,
-): Promise<void> {
-  const stateBefore = await readState(app);
-  for (let stepIndex = 0; ; stepIndex += 1) {
-    const clearFault = injectFault(app, stepIndex);
-    const [{ status }] = await Promise.allSettled([operation()]);
-    const hasFired = clearFault();
-
-    expect(status).toBe(hasFired ? 'rejected' : 'fulfilled');
-    if (!hasFired) return;
-    expect(await readState(app)).toEqual(stateBefore);
-  }
+) {
+  return expectAtomicity({
+    injectFault: (stepIndex) => injectFault(app, stepIndex),
+    operation,
+    readState: () => readState(app),
+  });
 }
 
 jest.setTimeout(120_000);
@@ -66,7 +59,7 @@ describe.each(Object.entries(faults))('a %s failure at any step of', (_kind, inj
   test('importing an archive changes nothing', async () => {
     const uri = await destination.cacheFile(await source.exportArchive());
 
-    await expectAtomic(destination, injectFault, () => importFile(destination, uri));
+    await expectAtomicTransfer(destination, injectFault, () => importFile(destination, uri));
 
     expect((await destination.readArchive()).treatments).toHaveLength(TREATMENT_COUNT);
   });
@@ -75,13 +68,13 @@ describe.each(Object.entries(faults))('a %s failure at any step of', (_kind, inj
     const backup = await createBackup(source);
     const uri = await destination.cacheFile(await source.fileStore.readBytes(backup.uri));
 
-    await expectAtomic(destination, injectFault, () => importFile(destination, uri));
+    await expectAtomicTransfer(destination, injectFault, () => importFile(destination, uri));
 
     expect(await destination.fileStore.listStored()).toHaveLength(TREATMENT_COUNT);
   });
 
   test('creating a backup leaves no file and no date', async () => {
-    await expectAtomic(source, injectFault, () => createBackup(source));
+    await expectAtomicTransfer(source, injectFault, () => createBackup(source));
 
     expect(source.fileStore.listCached()).toHaveLength(1);
   });

@@ -44,3 +44,9 @@ export function injectDatabaseFaults(
     },
   };
 }
+
+/** Makes the statement at `statementIndex` fail, and returns `clearFault`. */
+export function injectStatementFault(databaseFile: FaultyDatabaseFile, statementIndex: number) {
+  databaseFile.failStatementAt(statementIndex);
+  return databaseFile.clearFault;
+}

@@ -3,6 +3,8 @@ import { reconcileReminders } from '@/features/reminders/reconcileReminders';
 
 import { createReminderFixture, type ReminderFixture } from '../createReminderFixture';
 import { dumpDatabase } from '../dumpDatabase';
+import { expectAtomicity } from './expectAtomicity';
+import { injectStatementFault } from './injectDatabaseFaults';
 
 let fixture: ReminderFixture;
 let deadline: ReminderKey['deadline'];
@@ -15,31 +17,26 @@ beforeEach(async () => {
   };
 });
 
-/** Fails each statement of `operation` in turn, and ends with a run that has no fault. */
-async function expectAtomicity(operation: () => Promise<void>) {
-  const expectedRows = await dumpDatabase(fixture.database);
-  for (let statementIndex = 0; ; statementIndex += 1) {
-    fixture.databaseFile.failStatementAt(statementIndex);
-    const [result] = await Promise.allSettled([operation()]);
-    if (!fixture.databaseFile.clearFault()) return;
-
-    expect(result.status).toBe('rejected');
-    expect(await dumpDatabase(fixture.database)).toEqual(expectedRows);
-  }
+function expectAtomicWrite(operation: () => Promise<void>) {
+  return expectAtomicity({
+    injectFault: (index) => injectStatementFault(fixture.databaseFile, index),
+    operation,
+    readState: () => dumpDatabase(fixture.database),
+  });
 }
 
 it('changes nothing when a statement of creating a reminder fails', () =>
-  expectAtomicity(() =>
+  expectAtomicWrite(() =>
     fixture.database.write((session) => createReminder(session, { deadline, leadDays: 7 })),
   ));
 
 it('changes nothing when a statement of deleting a reminder fails', () =>
-  expectAtomicity(() =>
+  expectAtomicWrite(() =>
     fixture.database.write((session) => deleteReminder(session, { deadline, leadDays: 3 })),
   ));
 
 it('schedules each reminder once after failed reconciliations', async () => {
-  await expectAtomicity(() => reconcileReminders(fixture));
+  await expectAtomicWrite(() => reconcileReminders(fixture));
 
   expect(fixture.notifications.getScheduled()).toHaveLength(2);
 });

@@ -5,7 +5,8 @@ import { createMemoryDatabaseFile } from '../../dev/node/databaseFile';
 import { addDenial, addRequest, addTreatment } from '../builders';
 import { createTestDatabase } from '../createTestDatabase';
 import { dumpDatabase } from '../dumpDatabase';
-import { injectDatabaseFaults } from './injectDatabaseFaults';
+import { expectAtomicity } from './expectAtomicity';
+import { injectDatabaseFaults, injectStatementFault } from './injectDatabaseFaults';
 
 type Save = (
   database: Database,
@@ -37,14 +38,11 @@ test.each(Object.entries(saves))(
     const treatmentId = await addTreatment(database);
     const requestId = await addRequest(database, treatmentId);
     await addDenial(database, requestId);
-    const contentBefore = await dumpDatabase(database);
 
-    for (let statementIndex = 0; ; statementIndex += 1) {
-      databaseFile.failStatementAt(statementIndex);
-      const [result] = await Promise.allSettled([save(database, { treatmentId, requestId })]);
-      if (!databaseFile.clearFault()) break;
-      expect([result.status, await dumpDatabase(database)]).toEqual(['rejected', contentBefore]);
-    }
-    expect(await dumpDatabase(database)).not.toEqual(contentBefore);
+    await expectAtomicity({
+      injectFault: (index) => injectStatementFault(databaseFile, index),
+      operation: () => save(database, { treatmentId, requestId }),
+      readState: () => dumpDatabase(database),
+    });
   },
 );
