@@ -82,6 +82,7 @@ describe('words', () => {
     ['Spoke to Łukasz', 'lukasz'],
     ["The prescriber's letter", 'prescriber’s'],
     ['Fax the letter', 'letter fax'],
+    ['Spoke to Dr Okoro about it', '“Dr. Okoro”,'],
     ['Pays 80% of it', '80%'],
     ['Sent form_1696', 'm_1'],
     ['Option [b]* or c?', '[b]* c?'],
@@ -123,6 +124,11 @@ describe('reference numbers', () => {
       expect(await searchIds(searchText)).toEqual([requestId]);
     },
   );
+
+  it('ignores punctuation in a member ID too', async () => {
+    const id = await addRequest(database, treatmentId, { memberId: 'XH 4410 2298' });
+    expect(await searchIds('xh-4410-2298')).toEqual([id]);
+  });
 
   it('does not ignore % in the query', async () => {
     await addReference(database, request, { value: 'PA-2026-0048291' });

@@ -91,6 +91,10 @@ function listTermConditions({ columns, searchedRecordType }: TimelineSource, ter
     );
   }
 
+  if (searchedRecordType === 'request' && term.identifier !== term.text) {
+    // `search_text` also holds the member ID without its punctuation.
+    conditions.push(createContainsCondition('record', term.identifier));
+  }
   if (searchedRecordType) {
     conditions.push(sql`${createContainsCondition('record', term.text)}
       OR +record.id IN (

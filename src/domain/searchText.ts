@@ -21,6 +21,7 @@ const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`
 
 // `%` and `_` are never ignored as punctuation in a query.
 const IGNORED_IN_IDENTIFIER_QUERY = /[^\p{L}\p{N}%_]/gu;
+const SENTENCE_PUNCTUATION = /^["'(]+|["').,:;]+$/g;
 // These limits keep a pasted page of text within SQLite's limits on a statement.
 const MAXIMUM_QUERY_LENGTH = 500;
 const MAXIMUM_TERM_COUNT = 12;
@@ -58,5 +59,6 @@ export function parseSearchTerms(query: string): SearchTerm[] {
     .slice(0, MAXIMUM_TERM_COUNT)
     .map((text) => ({ text, identifier: text.replace(IGNORED_IN_IDENTIFIER_QUERY, '') }));
   const words = terms.filter(({ identifier }) => identifier !== '');
-  return words.length > 0 ? words : terms.map(({ text }) => ({ text, identifier: text }));
+  if (words.length === 0) return terms.map(({ text }) => ({ text, identifier: text }));
+  return words.map((word) => ({ ...word, text: word.text.replace(SENTENCE_PUNCTUATION, '') }));
 }
