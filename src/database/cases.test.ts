@@ -72,3 +72,12 @@ test('a due date more than 10 years ahead is rejected', async () => {
 
   await expect(create({ dueOn: '2037-01-12' })).rejects.toMatchObject({ field: 'dueOn' });
 });
+
+test('an appeal that was filed before its denial is rejected', async () => {
+  const { create, denialId } = await setUp();
+
+  await expect(create({ denialId, filedOn: '2026-11-11' })).rejects.toMatchObject({
+    field: 'filedOn',
+    problem: { code: 'appeal_before_denial', decidedOn: '2026-11-12' },
+  });
+});

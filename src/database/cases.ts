@@ -1,10 +1,12 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 
 import { type Case, type CaseFields, clearInapplicableFields } from '@/domain/case';
+import { FieldValidationError } from '@/domain/validation';
 
 import type { Session } from './database';
 import { listDenials } from './denials';
-import { getRecord, insertRecord, updateRecord } from './records';
+import { findRecord, getRecord, insertRecord, updateRecord } from './records';
+import { getRecordedStatus } from './requestStatus';
 import { cases } from './schema';
 
 /** Returns the case that was added last first. */
@@ -21,6 +23,7 @@ export async function getCaseContext(session: Session, requestId: string) {
   const request = await getRecord(session, 'request', requestId);
   return {
     request,
+    recordedStatus: await getRecordedStatus(session, request),
     treatment: await getRecord(session, 'treatment', request.treatmentId),
     denials: await listDenials(session, requestId),
     cases: await listCases(session, requestId),
@@ -36,10 +39,28 @@ export async function getCaseDetail(session: Session, id: string) {
 
 export type CaseDetail = Awaited<ReturnType<typeof getCaseDetail>>;
 
+/** An old appeal that is linked to a later denial would close that denial's deadline. */
+async function assertFiledAfterDenial(session: Session, { type, denialId, filedOn }: CaseFields) {
+  if (type !== 'appeal' || !denialId || !filedOn) return;
+  const denial = await findRecord(session, 'denial', denialId);
+  if (denial && filedOn < denial.decidedOn) {
+    throw new FieldValidationError('filedOn', {
+      code: 'appeal_before_denial',
+      decidedOn: denial.decidedOn,
+    });
+  }
+}
+
 export async function createCase(session: Session, fields: CaseFields): Promise<string> {
+  await assertFiledAfterDenial(session, fields);
   return insertRecord(session, 'case', clearInapplicableFields(fields));
 }
 
 export async function updateCase(session: Session, id: string, fields: CaseFields): Promise<void> {
+  const { denialId, filedOn } = await getRecord(session, 'case', id);
+  // An imported appeal may break the rule, and its outcome form has neither field.
+  if (fields.denialId !== denialId || fields.filedOn !== filedOn) {
+    await assertFiledAfterDenial(session, fields);
+  }
   await updateRecord(session, 'case', id, clearInapplicableFields(fields));
 }

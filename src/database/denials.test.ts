@@ -1,7 +1,8 @@
 import { denialFormSchema } from '@/domain/denial';
 
-import { addDenial } from '../../test/builders';
+import { addCase, addDenial } from '../../test/builders';
 import { createRequestFixture } from '../../test/createRequestFixture';
+import { deleteRecord } from './deletionBatch';
 import { updateDenial } from './denials';
 
 test('a denial sets the status and dates it', async () => {
@@ -48,6 +49,33 @@ test('a denial before the submission is rejected', async () => {
   });
 });
 
+test('a denial before the approval is rejected unless it is marked as earlier', async () => {
+  const { database, requestId, changeStatus } = await createRequestFixture();
+  await changeStatus({ status: 'approved', changedOn: '2026-12-01' });
+  await expect(addDenial(database, requestId, { decidedOn: '2026-11-12' })).rejects.toMatchObject({
+    field: 'decidedOn',
+    problem: { code: 'denial_before_decision', decidedOn: '2026-12-01' },
+  });
+});
+
+test('an older partial denial does not replace the status of the latest denial', async () => {
+  const { database, requestId, readStatus } = await createRequestFixture();
+  await addDenial(database, requestId, { decidedOn: '2026-12-20' });
+  await addDenial(database, requestId, { decidedOn: '2026-11-12', isPartial: true });
+  expect(await readStatus()).toBe('denied');
+});
+
+test('a denial that replaces a deleted one takes over its history entry', async () => {
+  const { database, requestId, readHistory } = await createRequestFixture();
+  const deletedId = await addDenial(database, requestId, { decidedOn: '2026-11-12' });
+  await database.write((session) => deleteRecord(session, 'denial', deletedId));
+  await addDenial(database, requestId, { decidedOn: '2026-11-10' });
+  expect(await readHistory()).toEqual([
+    ['submitted', '2026-11-03'],
+    ['denied', '2026-11-10'],
+  ]);
+});
+
 describe('editing a denial', () => {
   async function createDeniedFixture() {
     const fixture = await createRequestFixture();
@@ -57,7 +85,7 @@ describe('editing a denial', () => {
       const fields = denialFormSchema.parse({ ...denial, isEarlier: false, ...changes });
       await fixture.database.write((session) => updateDenial(session, denialId, fields));
     }
-    return { ...fixture, editDenial };
+    return { ...fixture, denialId, editDenial };
   }
 
   test('moves its history entry', async () => {
@@ -70,6 +98,31 @@ describe('editing a denial', () => {
     const { editDenial, readStatus } = await createDeniedFixture();
     await editDenial({ isPartial: true });
     expect(await readStatus()).toBe('partially_approved');
+  });
+
+  test('from partial to full removes the approval period', async () => {
+    const { editDenial, readDetail } = await createDeniedFixture();
+    await editDenial({ isPartial: true, approvedUntil: '2027-03-31' });
+    await editDenial({ isPartial: false });
+    expect((await readDetail()).request.approvedUntil).toBeNull();
+  });
+
+  test('cannot move it past the approval that overturned it', async () => {
+    const { changeStatus, editDenial } = await createDeniedFixture();
+    await changeStatus({ status: 'approved', changedOn: '2026-12-01' });
+    await expect(editDenial({ decidedOn: '2026-12-02' })).rejects.toMatchObject({
+      field: 'decidedOn',
+      problem: { latestDate: '2026-12-01' },
+    });
+  });
+
+  test('cannot move it past the filing of its appeal', async () => {
+    const { database, requestId, denialId, editDenial } = await createDeniedFixture();
+    await addCase(database, requestId, { denialId, filedOn: '2026-11-20' });
+    await expect(editDenial({ decidedOn: '2026-12-20' })).rejects.toMatchObject({
+      field: 'decidedOn',
+      problem: { latestDate: '2026-11-20' },
+    });
   });
 
   test('keeps a later approval', async () => {

@@ -1,4 +1,4 @@
-import { addCommunication, addDenial, addTreatment } from '../../test/builders';
+import { addCommunication, addDenial, addRequest, addTreatment } from '../../test/builders';
 import { createRequestFixture } from '../../test/createRequestFixture';
 import { getRecord } from './records';
 import { findLastPlanDetails } from './requests';
@@ -29,6 +29,14 @@ test('a new approved request needs its decision date', async () => {
       problem: { code: 'date_required' },
     },
   );
+});
+
+test('a new withdrawn request takes the date of its withdrawal', async () => {
+  const { readHistory } = await createRequestFixture({
+    status: 'withdrawn',
+    changedOn: '2026-11-20',
+  });
+  expect(await readHistory()).toEqual([['withdrawn', '2026-11-20']]);
 });
 
 test('a date exactly 10 years ahead is accepted', async () => {
@@ -63,6 +71,21 @@ test('the edit form follows the transition rules', async () => {
   await expect(editRequest({ status: 'draft' })).rejects.toMatchObject({ field: 'status' });
 });
 
+test('the edit form stores no approval period for a request that is not approved', async () => {
+  const { editRequest, readDetail } = await createRequestFixture();
+  await editRequest({ approvedUntil: '2027-06-30' });
+  expect((await readDetail()).request.approvedUntil).toBeNull();
+});
+
+test('an edit that began before midnight extends an approval that has since expired', async () => {
+  const { editRequest, readStatus } = await createRequestFixture({
+    status: 'expired',
+    approvedUntil: '2027-01-10',
+  });
+  await editRequest({ status: 'approved', approvedUntil: '2027-06-30' });
+  expect(await readStatus()).toBe('approved');
+});
+
 test('moving a request to another treatment moves its communications', async () => {
   const { database, treatmentId, requestId, editRequest } = await createRequestFixture();
   const communicationId = await addCommunication(database, treatmentId, { requestId });
@@ -82,6 +105,14 @@ test("plan details come from the same patient's last request", async () => {
       memberId: 'XH 4410 2298',
     },
   );
+});
+
+test('plan details do not come from an older request that was entered later', async () => {
+  const { clock, database, treatmentId } = await createRequestFixture({ memberId: 'CURRENT' });
+  clock.advanceBy(1000);
+  await addRequest(database, treatmentId, { submittedOn: '2025-02-03', memberId: 'FORMER' });
+  const planDetails = await database.read((session) => findLastPlanDetails(session, treatmentId));
+  expect(planDetails?.memberId).toBe('CURRENT');
 });
 
 test("plan details never come from another patient's request", async () => {

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
+import { assertDatesWithinLimit } from '@/domain/fieldSchemas';
 import {
   type AuthorizationRequest,
   getPlanDetails,
@@ -11,10 +12,13 @@ import {
 import {
   applyExpiry,
   hasApprovalPeriod,
+  hasOwnChangeDate,
+  isApprovalStatus,
   isDecisionStatus,
   isTransitionAllowed,
   type RecordedStatus,
 } from '@/domain/requestStatus';
+import { findEditableApproval } from '@/domain/statusChange';
 import { assertOnOrAfter, assertOnOrBefore, FieldValidationError } from '@/domain/validation';
 
 import type { Session } from './database';
@@ -22,7 +26,17 @@ import { listDenials } from './denials';
 import { getRecord, insertRecord } from './records';
 import { changeRequestStatus, getRecordedStatus, setRequestStatus } from './requestStatus';
 import { communications, requests, treatments } from './schema';
-import { appendStatusChange, listStatusChanges, updateStatusChange } from './statusChanges';
+import {
+  appendStatusChange,
+  assertDecisionOrder,
+  listStatusChanges,
+  updateStatusChange,
+} from './statusChanges';
+
+const NEWEST_FIRST = [
+  desc(sql`coalesce(${requests.submittedOn}, ${requests.createdAt})`),
+  desc(requests.createdAt),
+];
 
 /** Returns the newest request first. */
 export async function listRequests(
@@ -33,13 +47,10 @@ export async function listRequests(
     .select()
     .from(requests)
     .where(and(eq(requests.treatmentId, treatmentId), isNull(requests.deletedAt)))
-    .orderBy(
-      desc(sql`coalesce(${requests.submittedOn}, ${requests.createdAt})`),
-      desc(requests.createdAt),
-    );
+    .orderBy(...NEWEST_FIRST);
 }
 
-/** Returns the plan details of the last request added for the patient of `treatmentId`. */
+/** Returns the plan details of the newest request of the patient of `treatmentId`. */
 export async function findLastPlanDetails(
   session: Session,
   treatmentId: string,
@@ -50,7 +61,7 @@ export async function findLastPlanDetails(
     .from(requests)
     .innerJoin(treatments, eq(treatments.id, requests.treatmentId))
     .where(and(sql`${treatments.patientName} IS ${patientName}`, isNull(requests.deletedAt)))
-    .orderBy(desc(requests.createdAt))
+    .orderBy(...NEWEST_FIRST)
     .limit(1)
     .get();
   return row ? getPlanDetails(row.request) : null;
@@ -59,9 +70,12 @@ export async function findLastPlanDetails(
 /** Dates the status change of a form in which the user may have left `changedOn` empty. */
 function getChangeDate(session: Session, fields: RequestFormFields): CalendarDate {
   if (fields.status === 'submitted') return fields.submittedOn ?? session.today;
-  if (!hasApprovalPeriod(fields.status)) return session.today;
-  if (!fields.changedOn) throw new FieldValidationError('changedOn', { code: 'date_required' });
-  return fields.changedOn;
+  if (!hasOwnChangeDate(fields.status)) return session.today;
+  if (!fields.changedOn && hasApprovalPeriod(fields.status)) {
+    throw new FieldValidationError('changedOn', { code: 'date_required' });
+  }
+  assertOnOrAfter('changedOn', fields.changedOn, fields.submittedOn);
+  return fields.changedOn ?? session.today;
 }
 
 function assertApprovalEnded(session: Session, { approvedUntil }: RequestFields): void {
@@ -74,11 +88,10 @@ export async function createRequest(
   session: Session,
   formFields: RequestFormFields,
 ): Promise<string> {
-  const { changedOn: _changedOn, ...fields } = formFields;
+  const { changedOn: _changedOn, approvedOn: _approvedOn, ...fields } = formFields;
   const changedOn = getChangeDate(session, formFields);
   const status: RecordedStatus = fields.status === 'expired' ? 'approved' : fields.status;
   if (fields.status === 'expired') assertApprovalEnded(session, fields);
-  if (hasApprovalPeriod(status)) assertOnOrAfter('changedOn', changedOn, fields.submittedOn);
 
   const requestId = await insertRecord(session, 'request', {
     ...fields,
@@ -101,6 +114,18 @@ async function moveSubmittedDate(session: Session, requestId: string, submittedO
   if (submission) await updateStatusChange(session, submission, { changedOn: submittedOn });
 }
 
+async function moveApprovalDate(session: Session, requestId: string, fields: RequestFormFields) {
+  const { approvedOn, submittedOn } = fields;
+  const history = await listStatusChanges(session, requestId);
+  const approval = findEditableApproval(history);
+  if (!approval || !approvedOn || approvedOn === approval.changedOn) return;
+
+  assertDatesWithinLimit({ approvedOn }, session.today);
+  assertOnOrAfter('approvedOn', approvedOn, submittedOn);
+  assertDecisionOrder('approvedOn', approvedOn, approval, history);
+  await updateStatusChange(session, approval, { changedOn: approvedOn });
+}
+
 async function moveCommunications(session: Session, requestId: string, treatmentId: string) {
   // Deleted communications move too, so that a restored one agrees with its request.
   await session.orm
@@ -115,25 +140,37 @@ export async function updateRequest(
   id: string,
   formFields: RequestFormFields,
 ): Promise<void> {
-  const { status, changedOn: _changedOn, ...fields } = formFields;
+  const {
+    status,
+    changedOn: _changedOn,
+    approvedOn: _approvedOn,
+    approvedFrom,
+    approvedUntil,
+    ...fields
+  } = formFields;
   const request = await getRecord(session, 'request', id);
   const recordedStatus = await getRecordedStatus(session, request);
 
+  await moveApprovalDate(session, id, formFields);
   if (fields.submittedOn && fields.submittedOn !== request.submittedOn) {
     await moveSubmittedDate(session, id, fields.submittedOn);
   }
   if (fields.treatmentId !== request.treatmentId) {
     await moveCommunications(session, id, fields.treatmentId);
   }
-  await setRequestStatus(session, request, recordedStatus, fields);
+  await setRequestStatus(session, request, recordedStatus, {
+    ...fields,
+    ...(isApprovalStatus(recordedStatus) && { approvedFrom, approvedUntil }),
+  });
 
-  if (status === request.status || status === 'denied') return;
+  if ([request.status, recordedStatus, 'denied'].includes(status)) return;
   if (!isTransitionAllowed(recordedStatus, status)) {
     throw new FieldValidationError('status', { code: 'status_not_allowed' });
   }
   await changeRequestStatus(session, id, {
-    ...fields,
     status,
     changedOn: getChangeDate(session, formFields),
+    approvedFrom,
+    approvedUntil,
   });
 }

@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import { getNextInstant } from '@/domain/calendarDate';
+import { type CalendarDate, getNextInstant } from '@/domain/calendarDate';
 import { assertDatesWithinLimit } from '@/domain/fieldSchemas';
+import { isApprovalStatus } from '@/domain/requestStatus';
 import type { StatusChange, StatusChangeFields } from '@/domain/statusChange';
+import { assertOnOrAfter, assertOnOrBefore } from '@/domain/validation';
 
 import type { Session } from './database';
 import { createMetadata } from './records';
@@ -46,4 +48,18 @@ export async function updateStatusChange(
 
 export async function removeStatusChange(session: Session, id: string): Promise<void> {
   await session.orm.delete(statusChanges).where(eq(statusChanges.id, id));
+}
+
+/** Rejects a new `date` for `change` that passes the approval or denial before or after it. */
+export function assertDecisionOrder(
+  field: string,
+  date: CalendarDate,
+  change: StatusChange,
+  history: StatusChange[],
+): void {
+  if (date === change.changedOn) return;
+  const decisions = history.filter(({ status, denialId }) => isApprovalStatus(status) || denialId);
+  const index = decisions.indexOf(change);
+  assertOnOrAfter(field, date, decisions[index - 1]?.changedOn ?? null);
+  assertOnOrBefore(field, date, decisions[index + 1]?.changedOn ?? null);
 }

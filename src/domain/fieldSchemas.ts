@@ -69,6 +69,7 @@ export function createDateOrderRule<Field extends string>(earlierField: Field, l
 const CALENDAR_DATE_FIELDS = new Set([
   'submittedOn',
   'decisionDueOn',
+  'approvedOn',
   'approvedFrom',
   'approvedUntil',
   'changedOn',

@@ -48,8 +48,14 @@ export const requestSchema = z
   })
   .superRefine(checkApprovalPeriod);
 
-/** `changedOn` dates the status change that the form makes, if it makes one. */
-export const requestFormSchema = requestSchema.safeExtend({ changedOn: optionalDateSchema });
+/**
+ * `changedOn` dates the status change that the form makes, if it makes one. `approvedOn` corrects
+ * the decision date of the current approval.
+ */
+export const requestFormSchema = requestSchema.safeExtend({
+  changedOn: optionalDateSchema,
+  approvedOn: optionalDateSchema,
+});
 
 export type RequestFields = z.output<typeof requestSchema>;
 export type RequestFormFields = z.output<typeof requestFormSchema>;

@@ -16,7 +16,7 @@ export const REQUEST_STATUSES = [...RECORDED_STATUSES, 'expired'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 export const APPROVAL_STATUSES = ['approved', 'partially_approved'] as const;
-export const DECISION_STATUSES = [...APPROVAL_STATUSES, 'denied'] as const;
+const DECISION_STATUSES = [...APPROVAL_STATUSES, 'denied'] as const;
 
 const NEXT_STATUSES: Record<RequestStatus, readonly RecordedStatus[]> = {
   draft: ['submitted', 'withdrawn'],
@@ -48,6 +48,11 @@ export function isDecisionStatus(status: RequestStatus): boolean {
 /** True for a current or expired approval, the statuses that have an approval period. */
 export function hasApprovalPeriod(status: RequestStatus): boolean {
   return isApprovalStatus(status) || status === 'expired';
+}
+
+/** False for a draft, and for the statuses that `submittedOn` and a denial's `decidedOn` date. */
+export function hasOwnChangeDate(status: RequestStatus): boolean {
+  return status !== 'draft' && status !== 'submitted' && status !== 'denied';
 }
 
 /** An approval is valid through `approvedUntil` and expires the next day. */

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { dateSchema, idSchema, optionalIdSchema } from './fieldSchemas';
 import type { RecordMetadata } from './record';
 import { approvalPeriodShape, checkApprovalPeriod } from './request';
-import { RECORDED_STATUSES } from './requestStatus';
+import { isApprovalStatus, RECORDED_STATUSES } from './requestStatus';
 
 export const statusChangeSchema = z.object({
   requestId: idSchema,
@@ -20,3 +20,11 @@ export const statusFormSchema = statusChangeSchema
 export type StatusChangeFields = z.output<typeof statusChangeSchema>;
 export type StatusFormFields = z.output<typeof statusFormSchema>;
 export type StatusChange = StatusChangeFields & RecordMetadata;
+
+/** Returns the current approval, unless a partial denial caused it and therefore dates it. */
+export function findEditableApproval(history: StatusChange[]): StatusChange | undefined {
+  const lastChange = history.at(-1);
+  return lastChange && isApprovalStatus(lastChange.status) && !lastChange.denialId
+    ? lastChange
+    : undefined;
+}

@@ -6,6 +6,8 @@ export type ValidationProblem =
   | { code: 'date_too_late'; latestDate: CalendarDate }
   | { code: 'date_too_far_ahead' }
   | { code: 'date_required' }
+  | { code: 'denial_before_decision'; decidedOn: CalendarDate }
+  | { code: 'appeal_before_denial'; decidedOn: CalendarDate }
   | { code: 'status_not_allowed' };
 
 /** Thrown by a repository for a rule that needs other records or today's date. */

@@ -15,6 +15,10 @@ export function getProblemMessage(problem: ValidationProblem): string {
       return strings.validation.dateTooFarAhead;
     case 'date_required':
       return strings.validation.dateRequired;
+    case 'denial_before_decision':
+      return strings.validation.denialBeforeDecision(formatDate(problem.decidedOn));
+    case 'appeal_before_denial':
+      return strings.validation.appealBeforeDenial(formatDate(problem.decidedOn));
     case 'status_not_allowed':
       return strings.validation.statusNotAllowed;
   }

@@ -27,7 +27,10 @@ const STEPS = {
   renew: ({ database, request }: StepContext) =>
     addRequest(database, request.treatmentId, { previousRequestId: request.id }),
   deny: ({ database, request, text }: StepContext) =>
-    addDenial(database, request.id, { originalWording: removeNullCharacters(text) }),
+    addDenial(database, request.id, {
+      decidedOn: '2027-01-11',
+      originalWording: removeNullCharacters(text),
+    }),
   call: ({ database, request }: StepContext) =>
     addCommunication(database, request.treatmentId, { requestId: request.id }),
   edit: ({ database, request, text }: StepContext) =>

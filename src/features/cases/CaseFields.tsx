@@ -1,4 +1,4 @@
-import { useController, useFormContext, useFormState } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 
 import type { CaseContext } from '@/database/cases';
 import {
@@ -7,6 +7,7 @@ import {
   type CaseFields as CaseValues,
   type CaseType,
 } from '@/domain/case';
+import { ConditionalFields } from '@/features/common/form/ConditionalFields';
 import {
   FormChoiceField,
   FormDateField,
@@ -27,10 +28,6 @@ const TRIAL_FIELDS = ['stepDrug', 'trialStart', 'trialEnd', 'stepResult'] as con
 export function CaseFields({ context: { request, denials } }: { context: CaseContext }) {
   const { setValue } = useFormContext<CaseValues>();
   const { field: typeField } = useController<CaseValues, 'type'>({ name: 'type' });
-  const { errors } = useFormState<CaseValues>();
-  // An error blocks the save, so its field stays visible after the type has changed.
-  const isTrialShown =
-    typeField.value === 'step_therapy' || TRIAL_FIELDS.some((name) => errors[name]);
 
   function changeType(type: CaseType): void {
     // The level was suggested for an appeal.
@@ -53,14 +50,12 @@ export function CaseFields({ context: { request, denials } }: { context: CaseCon
           options={denials.map((denial) => ({ value: denial.id, label: getDenialLabel(denial) }))}
         />
       )}
-      {isTrialShown && (
-        <>
-          <FormTextField name="stepDrug" label={text.stepDrug} autoCorrect={false} />
-          <FormDateField name="trialStart" label={text.trialStart} />
-          <FormDateField name="trialEnd" label={text.trialEnd} />
-          <FormTextField name="stepResult" label={text.stepResult} variant="multiline" />
-        </>
-      )}
+      <ConditionalFields names={TRIAL_FIELDS} isShown={typeField.value === 'step_therapy'}>
+        <FormTextField name="stepDrug" label={text.stepDrug} autoCorrect={false} />
+        <FormDateField name="trialStart" label={text.trialStart} />
+        <FormDateField name="trialEnd" label={text.trialEnd} />
+        <FormTextField name="stepResult" label={text.stepResult} variant="multiline" />
+      </ConditionalFields>
       <FormChoiceField
         name="level"
         label={text.level}

@@ -115,6 +115,25 @@ test('a lost appeal offers the next level', async () => {
   expect(await screen.findByRole('radio', { name: 'Second level' })).toBeChecked();
 });
 
+test('a lost appeal offers the next level after the partial approval has expired', async () => {
+  const { app, requestId } = await setUpDeniedRequest();
+  const denial = { decidedOn: '2026-11-20', isPartial: true, approvedUntil: '2026-12-20' };
+  const denialId = await addDenial(app.database, requestId, denial);
+  const id = await addCase(app.database, requestId, { denialId, outcome: 'lost' });
+
+  await renderApp(app, `/case/${id}`);
+
+  expect(await screen.findByRole('button', { name: 'Add next level' })).toBeOnTheScreen();
+});
+
+test('the approval after a won appeal proposes the date of the outcome', async () => {
+  await openAppeal({ outcome: 'won', decidedOn: '2026-12-15' });
+
+  await pressButton('Set to approved');
+
+  expect(await screen.findByLabelText('Decision date')).toHaveDisplayValue('Dec 15, 2026');
+});
+
 test('the menu deletes a case', async () => {
   const { listSavedCases } = await openAppeal({});
   await pressButton('More actions');

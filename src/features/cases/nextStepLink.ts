@@ -15,8 +15,13 @@ export interface NextStepLink {
   href: Href;
 }
 
-export function getNextStepLink({ caseRecord, cases, request }: CaseDetail): NextStepLink | null {
-  const nextStep = getCaseNextStep(caseRecord, cases, request.status);
+export function getNextStepLink({
+  caseRecord,
+  cases,
+  request,
+  recordedStatus,
+}: CaseDetail): NextStepLink | null {
+  const nextStep = getCaseNextStep(caseRecord, cases, recordedStatus);
   if (!nextStep) return null;
   if (nextStep.kind === 'approve_request') {
     return { ...strings.cases.approvalPrompt, href: `/request/${request.id}/status?to=approved` };

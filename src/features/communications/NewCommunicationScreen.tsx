@@ -61,6 +61,7 @@ export function NewCommunicationScreen({ treatmentId, requestId }: Props) {
             ownerId={ownerId}
             schema={communicationFormSchema}
             initialValues={initialValues}
+            clockFieldNames={['occurredOn', 'occurredTime']}
             save={saveCommunication}
             onSaved={navigateBack}
           >

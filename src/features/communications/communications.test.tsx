@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listCommunications } from '@/database/communications';
 import { FREE_CAPS } from '@/domain/caps';
@@ -105,6 +105,19 @@ describe('the communication form', () => {
     await pressButton('Save communication');
 
     await expectSaved({ occurredAt: '2027-01-09T02:30:00.000Z' });
+  });
+
+  test('keeps the date of a draft that is restored days later', async () => {
+    const { app } = await setUpRequest();
+    await renderApp(app, '/communication/new');
+    await fillField('Summary', 'Sent the letter.');
+    await act(async () => app.appLifecycle.setState('background'));
+    screen.unmount();
+    app.clock.setNow('2027-01-14T15:00:00.000Z');
+
+    await renderApp(app, '/communication/new');
+
+    expect(await screen.findByLabelText('Date')).toHaveDisplayValue('Jan 11, 2027');
   });
 
   test('shows an inline error for an impossible time', async () => {

@@ -61,7 +61,7 @@ export function DenialFields({ request, isEarlierOffered }: Props) {
         <FormSwitchField name="isEarlier" label={text.isEarlier} hint={text.isEarlierHint} />
       )}
       <FormSwitchField name="isPartial" label={text.isPartial} />
-      {isPartial && !isEarlier && <ApprovalPeriodFields />}
+      <ApprovalPeriodFields isShown={isPartial && !isEarlier} />
     </>
   );
 }

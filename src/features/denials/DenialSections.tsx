@@ -7,6 +7,7 @@ import { AddRow } from '@/ui/AddRow';
 import { Section } from '@/ui/Section';
 
 import { DenialCard } from './DenialCard';
+import { DenialStatusBanner } from './DenialStatusBanner';
 import { useDeleteDenial } from './useDeleteDenial';
 
 const text = strings.denials;
@@ -14,11 +15,13 @@ const text = strings.denials;
 export function DenialSections({ detail }: { detail: RequestDetail }) {
   const { request, denials } = detail;
   const deleteDenial = useDeleteDenial(detail);
+  const [latestDenial] = denials;
+  const isAwaitingDecision = request.status === 'submitted' || request.status === 'pending';
 
-  if (denials.length === 0) {
-    const isAwaitingDecision = request.status === 'submitted' || request.status === 'pending';
+  if (!latestDenial) {
+    // The part that was not approved can be appealed, and its denial holds that deadline.
     return (
-      isAwaitingDecision && (
+      (isAwaitingDecision || request.status === 'partially_approved') && (
         <AddRow
           label={text.add}
           icon={CircleX}
@@ -27,17 +30,24 @@ export function DenialSections({ detail }: { detail: RequestDetail }) {
       )
     );
   }
-  return denials.map((denial) => (
-    <Section
-      key={denial.id}
-      title={denial.isPartial ? text.partialTitle : text.title}
-      action={{
-        label: strings.common.edit,
-        accessibilityLabel: text.edit,
-        onPress: () => router.push(`/denial/${denial.id}/edit`),
-      }}
-    >
-      <DenialCard denial={denial} onDelete={() => deleteDenial(denial.id)} />
-    </Section>
-  ));
+  return (
+    <>
+      {(isAwaitingDecision || request.status === 'draft') && (
+        <DenialStatusBanner denial={latestDenial} status={request.status} />
+      )}
+      {denials.map((denial) => (
+        <Section
+          key={denial.id}
+          title={denial.isPartial ? text.partialTitle : text.title}
+          action={{
+            label: strings.common.edit,
+            accessibilityLabel: text.edit,
+            onPress: () => router.push(`/denial/${denial.id}/edit`),
+          }}
+        >
+          <DenialCard denial={denial} onDelete={() => deleteDenial(denial.id)} />
+        </Section>
+      ))}
+    </>
+  );
 }

@@ -39,6 +39,13 @@ export function ChangeStatusScreen({ id, proposedStatus }: Props) {
   );
 }
 
+/** Returns the date of the next status change if another field already holds it. */
+function findProposedDate({ request, appeals }: RequestDetail, proposedStatus?: string) {
+  if (request.status === 'draft') return request.submittedOn;
+  if (proposedStatus !== 'approved') return null;
+  return appeals.find(({ outcome }) => outcome === 'won')?.decidedOn;
+}
+
 function ChangeStatusForm({
   detail,
   proposedStatus,
@@ -73,15 +80,16 @@ function ChangeStatusForm({
       title={text.change}
       eyebrow={eyebrow}
       submitLabel={text.save}
-      draftKey={`status:${request.id}:${request.status}`}
+      draftKey={`status:${request.id}:${detail.recordedStatus}`}
       ownerId={request.id}
       schema={statusFormSchema}
       initialValues={{
         status: nextStatuses.find((status) => status === proposedStatus),
-        changedOn: (request.status === 'draft' && request.submittedOn) || today,
+        changedOn: findProposedDate(detail, proposedStatus) ?? today,
         approvedFrom: request.approvedFrom,
         approvedUntil: request.approvedUntil,
       }}
+      clockFieldNames={['changedOn']}
       save={(session, fields) => changeRequestStatus(session, request.id, fields)}
       onSaved={navigateBack}
     >
@@ -119,7 +127,7 @@ function StatusFields({
         name="changedOn"
         label={isApproval ? strings.requests.fields.decidedOn : strings.requests.fields.changedOn}
       />
-      {isApproval && <ApprovalPeriodFields />}
+      <ApprovalPeriodFields isShown={isApproval} />
     </>
   );
 }

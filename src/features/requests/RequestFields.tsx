@@ -4,11 +4,13 @@ import type { TreatmentSummary } from '@/database/treatments';
 import { PLAN_TYPES, type RequestFormFields } from '@/domain/request';
 import {
   hasApprovalPeriod,
+  hasOwnChangeDate,
   listNextStatuses,
   REQUEST_STATUSES,
   type RequestStatus,
 } from '@/domain/requestStatus';
 import { ApprovalPeriodFields } from '@/features/common/form/ApprovalPeriodFields';
+import { ConditionalFields } from '@/features/common/form/ConditionalFields';
 import { FormDeadlineField } from '@/features/common/form/FormDeadlineField';
 import {
   FormChoiceField,
@@ -28,16 +30,25 @@ const PLAN_TYPE_OPTIONS = [
 
 interface Props {
   treatments: TreatmentSummary[];
-  /** The stored status of the request that is edited. A new request has none. */
+  /** The status before expiry of the request that is edited. A new request has none. */
   savedStatus?: RequestStatus;
+  isExpired?: boolean;
+  hasEditableApproval?: boolean;
 }
 
-export function RequestFields({ treatments, savedStatus }: Props) {
+export function RequestFields({
+  treatments,
+  savedStatus,
+  isExpired,
+  hasEditableApproval = false,
+}: Props) {
   const [status, planType] = useWatch<RequestFormFields, ['status', 'planType']>({
     name: ['status', 'planType'],
   });
   const statuses = savedStatus ? [savedStatus, ...listNextStatuses(savedStatus)] : REQUEST_STATUSES;
   const isStatusChanged = status !== savedStatus;
+  const isApproval = hasApprovalPeriod(status);
+  const deniedHint = isStatusChanged && status === 'denied' ? text.deniedHint : undefined;
 
   return (
     <>
@@ -55,26 +66,38 @@ export function RequestFields({ treatments, savedStatus }: Props) {
       <FormChoiceField
         name="status"
         label={text.status}
-        hint={isStatusChanged && status === 'denied' ? text.deniedHint : undefined}
+        hint={isExpired && !isStatusChanged ? text.expiredHint : deniedHint}
         options={listOptions(statuses, strings.labels.requestStatus)}
       />
       <FormDateField name="submittedOn" label={text.submittedOn} />
       <FormDeadlineField
         name="decisionDueOn"
         label={text.decisionDueOn}
+        hint={status === 'draft' ? text.draftHint : undefined}
         startDateName="submittedOn"
         planType={planType ?? null}
       />
-      {hasApprovalPeriod(status) && isStatusChanged && (
-        <FormDateField name="changedOn" label={text.decidedOn} />
-      )}
-      {hasApprovalPeriod(status) && <ApprovalPeriodFields />}
+      <ConditionalFields
+        names={['changedOn']}
+        isShown={isStatusChanged && hasOwnChangeDate(status)}
+      >
+        <FormDateField
+          name="changedOn"
+          label={isApproval ? text.decidedOn : text.statusDate}
+          hint={isApproval ? undefined : text.statusDateHint}
+        />
+      </ConditionalFields>
+      <ConditionalFields names={['approvedOn']} isShown={!isStatusChanged && hasEditableApproval}>
+        <FormDateField name="approvedOn" label={text.decidedOn} />
+      </ConditionalFields>
+      <ApprovalPeriodFields isShown={isApproval} />
       <FormSelectField name="planType" label={text.planType} options={PLAN_TYPE_OPTIONS} />
       <FormTextField name="memberId" label={text.memberId} variant="identifier" />
       <FormTextField
         name="insurerPhone"
         label={text.insurerPhone}
         keyboardType="phone-pad"
+        returnKeyType="done"
         autoComplete="off"
       />
       <FormTextField name="notes" label={strings.common.notes} variant="multiline" />

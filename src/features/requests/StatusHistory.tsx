@@ -1,7 +1,7 @@
 import type { RequestDetail } from '@/database/requestDetail';
 import { undoLastStatusChange } from '@/database/requestStatus';
 import { addCalendarDays } from '@/domain/calendarDate';
-import type { RequestStatus } from '@/domain/requestStatus';
+import { isApprovalStatus, type RequestStatus } from '@/domain/requestStatus';
 import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
@@ -22,14 +22,20 @@ export function StatusHistory({
   detail: RequestDetail;
   onUndone: () => void;
 }) {
-  const { request, history } = detail;
+  const { request, recordedStatus, history } = detail;
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const undo = useDatabaseMutation((session) => undoLastStatusChange(session, request.id));
   const previousStatus = history.at(-2)?.status;
 
   async function undoAfterConfirmation(status: RequestStatus): Promise<void> {
-    const message = text.undoMessage(strings.labels.requestStatus[status]);
+    const label = strings.labels.requestStatus[status];
+    // A request stores one approval period, so the overturn replaced that of the partial approval.
+    const isPeriodKept = isApprovalStatus(status) && isApprovalStatus(recordedStatus);
+    const message =
+      isPeriodKept && request.approvedUntil
+        ? text.undoMessageWithPeriod(label, formatDate(request.approvedUntil))
+        : text.undoMessage(label);
     if (!(await confirm({ title: text.undoTitle, message, confirmLabel: strings.common.undo })))
       return;
     undo.mutate(undefined, {

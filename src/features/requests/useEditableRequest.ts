@@ -1,11 +1,11 @@
-import { getRecord } from '@/database/records';
+import { getRequestDetail } from '@/database/requestDetail';
 import { listTreatments } from '@/database/treatments';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 
 /** Loads a request with the treatments that its form can choose from. */
 export function useEditableRequest(id: string) {
   return useDatabaseQuery(['editableRequest', id], async (session) => ({
-    request: await getRecord(session, 'request', id),
+    ...(await getRequestDetail(session, id)),
     treatments: await listTreatments(session),
   }));
 }

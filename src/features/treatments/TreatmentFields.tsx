@@ -31,6 +31,7 @@ export function TreatmentFields() {
       <FormTextField
         name="prescriber"
         label={text.prescriber}
+        returnKeyType="done"
         autoCapitalize="words"
         autoCorrect={false}
       />

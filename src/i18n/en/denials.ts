@@ -17,6 +17,10 @@ export const denialsStrings = {
   waiveDescription: 'Closes the appeal deadline. You can reverse this.',
   waived: 'Not appealing',
   reopen: 'Reopen the appeal deadline',
+  statusMismatch: {
+    message: (status: string) => `This request has a denial, but its status is ${status}.`,
+    action: (status: string) => `Set the status to ${status}`,
+  },
   revertStatus: {
     title: 'Undo the status change too?',
     message: (status: string) =>

@@ -9,6 +9,10 @@ export const validationStrings = {
   dateTooEarly: (date: string) => `Choose a date on or after ${date}.`,
   dateTooLate: (date: string) => `Choose a date on or before ${date}.`,
   dateTooFarAhead: 'Check the year. This date is more than 10 years away.',
+  denialBeforeDecision: (date: string) =>
+    `This is before the approval on ${date}. Check the date, or turn on "This is an earlier denial".`,
+  appealBeforeDenial: (date: string) =>
+    `The denial being appealed is from ${date}. Check this date, or add or choose the earlier denial.`,
   statusNotAllowed: 'The status has changed since this was filled in. Choose again.',
   invalidValue: 'Check this value.',
 };

@@ -26,6 +26,8 @@ export interface RecordFormOptions<Input extends FieldValues, Fields, Result> {
   schema: z.ZodType<Fields, Input>;
   /** Read once, when the form opens. */
   initialValues: Partial<NoInfer<Input>>;
+  /** The initial values that come from the clock. A draft stores them even if they are unchanged. */
+  clockFieldNames?: readonly (keyof NoInfer<Input> & string)[];
   save: (session: Session, fields: Fields) => Promise<Result>;
   /** Must leave the screen. */
   onSaved: (result: Result, fields: Fields) => void;
@@ -35,7 +37,7 @@ export function useRecordForm<Input extends FieldValues, Fields extends FieldVal
   options: RecordFormOptions<Input, Fields, Result>,
   draftValues: FormValues | null,
 ) {
-  const { draftKey, ownerId = null, schema, save, onSaved } = options;
+  const { draftKey, ownerId = null, clockFieldNames, schema, save, onSaved } = options;
   const { database } = useDependencies();
   const [initialValues] = useState(options.initialValues);
   const [hasChanges, setHasChanges] = useState(draftValues !== null);
@@ -54,11 +56,13 @@ export function useRecordForm<Input extends FieldValues, Fields extends FieldVal
         formState: { values: true },
         callback({ values }) {
           const changedValues = getChangedValues(initialValues, values);
-          setHasChanges(Object.keys(changedValues).length > 0);
-          writeDraft(changedValues);
+          const isChanged = Object.keys(changedValues).length > 0;
+          const clockEntries = (clockFieldNames ?? []).map((name) => [name, values[name]]);
+          setHasChanges(isChanged);
+          writeDraft(isChanged ? { ...Object.fromEntries(clockEntries), ...changedValues } : {});
         },
       }),
-    [form, initialValues, writeDraft],
+    [form, initialValues, clockFieldNames, writeDraft],
   );
 
   useDiscardPrompt({
@@ -106,7 +110,9 @@ export function useRecordForm<Input extends FieldValues, Fields extends FieldVal
 
   function resetToInitialValues(): void {
     // A field that is reset to undefined would keep showing its text.
-    const emptyValues = Object.fromEntries(Object.keys(form.getValues()).map((name) => [name, null]));
+    const emptyValues = Object.fromEntries(
+      Object.keys(form.getValues()).map((name) => [name, null]),
+    );
     form.reset({ ...emptyValues, ...initialValues } as DefaultValues<Input>);
   }
 

@@ -1,0 +1,24 @@
+import { applyDenialStatus, getResultingStatus } from '@/database/denials';
+import type { Denial } from '@/domain/denial';
+import type { RequestStatus } from '@/domain/requestStatus';
+import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
+import { strings } from '@/i18n';
+import { Banner } from '@/ui/Banner';
+
+const text = strings.denials.statusMismatch;
+const statusLabels = strings.labels.requestStatus;
+
+/** Undo removes the status change of a denial, and restoring the denial does not bring it back. */
+export function DenialStatusBanner({ denial, status }: { denial: Denial; status: RequestStatus }) {
+  const mutation = useDatabaseMutation((session) => applyDenialStatus(session, denial.id));
+  return (
+    <Banner
+      tone="neutral"
+      message={text.message(statusLabels[status])}
+      action={{
+        label: text.action(statusLabels[getResultingStatus(denial)]),
+        onPress: () => mutation.mutate(),
+      }}
+    />
+  );
+}
