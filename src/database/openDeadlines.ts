@@ -2,6 +2,7 @@ import type { CaseType } from '@/domain/case';
 import type { DeadlineKind, OpenDeadline } from '@/domain/deadline';
 import type { OwnerType } from '@/domain/record';
 
+import { APPEALED_DENIAL_ID } from './appealedDenial';
 import type { Session } from './database';
 
 // Each branch selects the same columns.
@@ -22,14 +23,10 @@ const OPEN_DEADLINES = `
       WHERE approval.request_id = request.id AND approval.status = 'approved'
         AND approval.changed_on >= denial.decided_on)
     AND NOT EXISTS (
-      SELECT 1 FROM cases appeal
-      WHERE appeal.request_id = request.id AND appeal.deleted_at IS NULL AND appeal.type = 'appeal'
-        AND appeal.outcome <> 'withdrawn' AND appeal.filed_on <= (SELECT today FROM parameters)
-        AND denial.id = coalesce(appeal.denial_id, (
-          SELECT latest.id FROM denials latest
-          WHERE latest.request_id = request.id AND latest.deleted_at IS NULL
-            AND latest.decided_on <= appeal.filed_on
-          ORDER BY latest.decided_on DESC, latest.created_at DESC, latest.id LIMIT 1)))
+      SELECT 1 FROM cases
+      WHERE cases.request_id = request.id AND cases.deleted_at IS NULL AND cases.type = 'appeal'
+        AND cases.outcome <> 'withdrawn' AND cases.filed_on <= (SELECT today FROM parameters)
+        AND denial.id = ${APPEALED_DENIAL_ID})
 
   UNION ALL
   SELECT 'case_due', 'case', cases.id, cases.due_on,
