@@ -47,8 +47,8 @@ export function EditReferenceScreen({ id }: { id: string }) {
     getRecord(session, 'reference', id),
   );
 
-  async function deleteReference(): Promise<void> {
-    if (await deleteRecord('reference', id)) navigateBack();
+  async function deleteReference(closeForm: () => void): Promise<void> {
+    if (await deleteRecord('reference', id)) closeForm();
   }
 
   return (
@@ -64,14 +64,18 @@ export function EditReferenceScreen({ id }: { id: string }) {
           save={(session, fields) => updateReference(session, id, fields)}
           onSaved={navigateBack}
         >
-          <ReferenceFields ownerType={reference.ownerType} />
-          <Button
-            label={text.deleteReference}
-            icon={Trash}
-            variant="destructive"
-            isCompact
-            onPress={deleteReference}
-          />
+          {(closeForm) => (
+            <>
+              <ReferenceFields ownerType={reference.ownerType} />
+              <Button
+                label={text.deleteReference}
+                icon={Trash}
+                variant="destructive"
+                isCompact
+                onPress={() => deleteReference(closeForm)}
+              />
+            </>
+          )}
         </RecordForm>
       )}
     </QueryScreen>

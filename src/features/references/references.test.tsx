@@ -42,6 +42,16 @@ test('an edited number appears on its request', async () => {
   expect(await screen.findByText('PA-2027-1')).toBeOnTheScreen();
 });
 
+test('deleting a number closes its changed form without a prompt', async () => {
+  await openRequestWithReference();
+  await pressButton('Edit Authorization number PA-2026-0048291');
+  await fillField('Number', 'PA-2027-1');
+
+  await pressButton(/^Delete reference/);
+
+  expect(await screen.findByRole('button', { name: 'Edit request' })).toBeVisible();
+});
+
 test('a screen reader can delete a number without swiping', async () => {
   await openRequestWithReference();
   const row = await screen.findByRole('button', { name: COPY_BUTTON });

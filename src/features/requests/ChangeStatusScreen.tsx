@@ -93,8 +93,12 @@ function ChangeStatusForm({
       save={(session, fields) => changeRequestStatus(session, request.id, fields)}
       onSaved={navigateBack}
     >
-      <StatusFields requestId={request.id} nextStatuses={nextStatuses} />
-      <StatusHistory detail={detail} onUndone={navigateBack} />
+      {(closeForm) => (
+        <>
+          <StatusFields requestId={request.id} nextStatuses={nextStatuses} />
+          <StatusHistory detail={detail} onUndone={closeForm} />
+        </>
+      )}
     </RecordForm>
   );
 }

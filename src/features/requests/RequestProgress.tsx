@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RequestDetail } from '@/database/requestDetail';
 import { useToday } from '@/features/common/useToday';
@@ -9,6 +9,9 @@ import { darkColors, radius, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 import { listProgressSteps, type ProgressStep } from './listProgressSteps';
+
+/** Above this font scale, four labels do not fit in one row. */
+const MAXIMUM_SINGLE_ROW_FONT_SCALE = 1.3;
 
 /** Stands on the dark header in both themes. Opens Change status, which has the whole history. */
 export function RequestProgress({ detail }: { detail: RequestDetail }) {
@@ -33,12 +36,13 @@ function Step({
   step: ProgressStep;
   isLast: boolean;
 }) {
+  const isWrapped = useWindowDimensions().fontScale > MAXIMUM_SINGLE_ROW_FONT_SCALE;
   const markerStyle =
     marker === 'upcoming'
       ? { borderColor: darkColors.textTertiary }
       : { borderColor: darkColors[marker], backgroundColor: darkColors[marker] };
   return (
-    <View style={styles.step}>
+    <View style={isWrapped ? styles.wrappedStep : styles.step}>
       <View style={styles.track}>
         <View style={[styles.marker, markerStyle]} />
         {!isLast && <View style={[styles.line, { backgroundColor: darkColors.textTertiary }]} />}
@@ -60,8 +64,9 @@ function Step({
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row' },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   step: { flex: 1 },
+  wrappedStep: { width: '50%' },
   track: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
   marker: { width: 12, height: 12, borderWidth: 2, borderRadius: radius.full },
   line: { flex: 1, height: 2, marginHorizontal: spacing.xs, opacity: 0.4 },

@@ -23,6 +23,11 @@ test('a denied request shows that no appeal is filed', async () => {
   ]);
 });
 
+test('a submission without a date does not show the day on which it was entered', async () => {
+  const fixture = await createRequestFixture({ submittedOn: null });
+  expect(await readSteps(fixture)).toEqual(['Submitted No date', 'Decision Not yet']);
+});
+
 test('a long history shows its latest steps in order', async () => {
   const fixture = await createRequestFixture();
   await addDenial(fixture.database, fixture.requestId);

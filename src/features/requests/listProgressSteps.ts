@@ -15,7 +15,7 @@ export interface ProgressStep {
 }
 
 interface PastStep extends Omit<ProgressStep, 'caption'> {
-  date: CalendarDate;
+  date: CalendarDate | null;
 }
 
 const MARKERS: Partial<Record<RecordedStatus, ProgressStep['marker']>> = {
@@ -38,7 +38,7 @@ function listPastSteps({ request, history, appeals }: RequestDetail): PastStep[]
     .filter(({ status }) => status !== 'draft' || history.length === 1)
     .map(({ status, changedOn }) => ({
       label: statusLabels[status],
-      date: changedOn,
+      date: status === 'submitted' ? request.submittedOn : changedOn,
       marker: MARKERS[status] ?? 'primary',
     }));
 
@@ -52,8 +52,8 @@ function listPastSteps({ request, history, appeals }: RequestDetail): PastStep[]
   );
   for (const date of filingDates.sort()) {
     // On the same day, an appeal follows a denial and precedes the approval that it won.
-    const index = steps.findLastIndex((step) =>
-      step.marker === 'success' ? step.date < date : step.date <= date,
+    const index = steps.findLastIndex(
+      (step) => !step.date || (step.marker === 'success' ? step.date < date : step.date <= date),
     );
     steps.splice(index + 1, 0, { label: text.appeal, date, marker: 'tertiary' });
   }
@@ -104,7 +104,10 @@ function listUpcomingSteps(
 export function listProgressSteps(detail: RequestDetail, today: CalendarDate): ProgressStep[] {
   const pastSteps = listPastSteps(detail);
   return [
-    ...pastSteps.map(({ date, ...step }) => ({ ...step, caption: formatStepDate(date, today) })),
+    ...pastSteps.map(({ date, ...step }) => ({
+      ...step,
+      caption: date ? formatStepDate(date, today) : text.noDate,
+    })),
     ...listUpcomingSteps(detail, pastSteps.at(-1), today),
   ].slice(-MAXIMUM_STEP_COUNT);
 }

@@ -77,3 +77,15 @@ test('Change status keeps what was typed when the approval expires', async () =>
   await screen.findByText('Expired');
   expect(screen.getByLabelText('Approved through')).toHaveDisplayValue('6/30/27');
 });
+
+test('undo closes a changed status form without a prompt', async () => {
+  const { app, requestId } = await createRequestApp();
+  await addDenial(app.database, requestId);
+  await renderApp(app, `/request/${requestId}`);
+  await pressButton('More actions');
+  await pressButton('Change status');
+  await chooseOption('Approved');
+  await pressButton('Undo last change');
+  await pressButton('Undo');
+  expect(await screen.findByRole('button', { name: 'Edit request' })).toBeVisible();
+});

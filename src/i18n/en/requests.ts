@@ -50,6 +50,7 @@ export const requestsStrings = {
     approvalEnd: 'Ends',
     approvalEnded: 'Ended',
     notYet: 'Not yet',
+    noDate: 'No date',
     notFiled: 'Not filed',
     due: (date: string) => `Due ${date}`,
   },

@@ -50,6 +50,7 @@ export function DayCounter({ initialStartDate, onConfirm }: Props) {
       <TextField
         label={text.dayCount}
         inputMode="numeric"
+        returnKeyType="done"
         value={dayCountText}
         onChangeText={setDayCountText}
         error={areErrorsShown && !dayCount ? text.invalidDayCount(MAXIMUM_DAY_COUNT) : undefined}

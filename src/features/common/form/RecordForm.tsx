@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useState } from 'react';
-import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
+import { type FieldValues, FormProvider } from 'react-hook-form';
 
 import { findDraft } from '@/database/drafts';
 import { strings } from '@/i18n';
@@ -26,8 +26,8 @@ interface Props<Input extends FieldValues, Fields, Result> extends RecordFormOpt
   title: string;
   eyebrow?: string | null;
   submitLabel: string;
-  /** The fields. They can also reach the form with `useFormContext`. */
-  children: ReactNode | ((form: UseFormReturn<Input, unknown, Fields>) => ReactNode);
+  /** The fields. `closeForm` leaves without a prompt, after an action that made the form obsolete. */
+  children: ReactNode | ((closeForm: () => void) => ReactNode);
 }
 
 /** A form screen that keeps a draft, asks before discarding, saves once and shows errors inline. */
@@ -55,13 +55,21 @@ function LoadedForm<Input extends FieldValues, Fields extends FieldValues, Resul
   draftValues,
   ...options
 }: Props<Input, Fields, Result> & { draftValues: FormValues | null }) {
-  const { form, isSaving, submit, resetToInitialValues } = useRecordForm(options, draftValues);
+  const { form, isSaving, submit, resetToInitialValues, discardChanges } = useRecordForm(
+    options,
+    draftValues,
+  );
   const [isDraftNoticeShown, setIsDraftNoticeShown] = useState(draftValues !== null);
   const saveError = form.formState.errors.root?.message;
 
   function startOver(): void {
     resetToInitialValues();
     setIsDraftNoticeShown(false);
+  }
+
+  function closeForm(): void {
+    discardChanges();
+    navigateBack();
   }
 
   return (
@@ -85,7 +93,7 @@ function LoadedForm<Input extends FieldValues, Fields extends FieldValues, Resul
               action={{ label: strings.common.form.startOver, onPress: startOver }}
             />
           )}
-          {typeof children === 'function' ? children(form) : children}
+          {typeof children === 'function' ? children(closeForm) : children}
         </Screen>
       </SubmitCountContext>
     </FormProvider>

@@ -9,7 +9,7 @@ interface Options {
   hasChanges: boolean;
   /** While true, the screen closes without a question. */
   isFinishedRef: RefObject<boolean>;
-  onDiscard: () => Promise<unknown>;
+  onDiscard: () => void;
 }
 
 /** Asks before a screen with changes closes, by button, gesture or Android's back button. */
@@ -27,8 +27,7 @@ export function useDiscardPrompt({ hasChanges, isFinishedRef, onDiscard }: Optio
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      // A draft that cannot be removed must not keep the user on the screen.
-      await Promise.allSettled([onDiscard()]);
+      onDiscard();
     }
     navigation.dispatch(data.action);
   });

@@ -65,14 +65,13 @@ export function useRecordForm<Input extends FieldValues, Fields extends FieldVal
     [form, initialValues, clockFieldNames, writeDraft],
   );
 
-  useDiscardPrompt({
-    hasChanges,
-    isFinishedRef,
-    onDiscard() {
-      isFinishedRef.current = true;
-      return database.write((session) => removeDraft(session, draftKey));
-    },
-  });
+  function discardChanges(): void {
+    isFinishedRef.current = true;
+    // A draft that cannot be removed must not keep the user on the screen.
+    database.write((session) => removeDraft(session, draftKey)).catch(() => undefined);
+  }
+
+  useDiscardPrompt({ hasChanges, isFinishedRef, onDiscard: discardChanges });
 
   function showSaveError(error: Error): void {
     isSavingRef.current = false;
@@ -121,5 +120,6 @@ export function useRecordForm<Input extends FieldValues, Fields extends FieldVal
     isSaving: mutation.isPending,
     submit: () => void form.handleSubmit(saveOnce)(),
     resetToInitialValues,
+    discardChanges,
   };
 }
