@@ -4,14 +4,14 @@ import { strings } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
 import { updateSettings } from '@/services/settings';
 import { Button } from '@/ui/Button';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 
 export function DamagedDatabaseScreen({ onRetry }: { onRetry: () => void }) {
   const { databaseFile, keyValueStore } = useServices();
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const showSnackbar = useSnackbar();
   const text = strings.startup.damaged;
 

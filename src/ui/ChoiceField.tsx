@@ -1,7 +1,7 @@
 import { Chip } from './Chip';
 import { ChipGroup } from './ChipGroup';
 import { Field, type FieldProps } from './Field';
-import type { Option } from './OptionSheet';
+import type { Option } from './SelectionSheet';
 
 interface Props<Value> extends FieldProps {
   options: readonly Option<Value>[];

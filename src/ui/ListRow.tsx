@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { Icon, type IconComponent } from './Icon';
-import { IconTile } from './IconTile';
+import { TintedIcon } from './TintedIcon';
 import { Text } from './Text';
 import { spacing, type Tone } from './tokens';
 import { Touchable } from './Touchable';
@@ -95,7 +95,7 @@ function ListRowContent({
     <>
       {icon && (
         <View style={Boolean(detail || children) && styles.topAligned}>
-          <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />
+          <TintedIcon icon={icon} tone={isDestructive ? 'error' : tone} />
         </View>
       )}
       {leading}

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Portal } from 'react-native-paper';
 
-import { ConfirmProvider } from './ConfirmProvider';
+import { ConfirmationProvider } from './ConfirmationProvider';
 import { ModalBackground, ModalCountProvider } from './ModalCountProvider';
 import { SnackbarProvider } from './SnackbarProvider';
 
@@ -10,11 +10,11 @@ export function OverlayHost({ children }: PropsWithChildren) {
   return (
     <ModalCountProvider>
       <SnackbarProvider>
-        <ConfirmProvider>
+        <ConfirmationProvider>
           <Portal.Host>
             <ModalBackground>{children}</ModalBackground>
           </Portal.Host>
-        </ConfirmProvider>
+        </ConfirmationProvider>
       </SnackbarProvider>
     </ModalCountProvider>
   );

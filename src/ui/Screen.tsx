@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenBody } from './ScreenBody';
-import { useColors, useIsDark } from './ThemeProvider';
+import { useColors, useIsDarkTheme } from './ThemeProvider';
 import { spacing } from './tokens';
 import { useTabBarInset } from './useTabBarInset';
 
@@ -18,7 +18,7 @@ interface Props extends PropsWithChildren {
 
 export function Screen({ header, footer, isScrollable = true, hasTabBar, children }: Props) {
   const colors = useColors();
-  const isDark = useIsDark();
+  const isDark = useIsDarkTheme();
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
   const pageEndPadding = spacing.page + (footer ? 0 : insets.bottom);

@@ -6,7 +6,7 @@ import { strings } from '@/i18n';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { InputFrame } from './InputFrame';
-import { OptionSheet, type Option } from './OptionSheet';
+import { SelectionSheet, type Option } from './SelectionSheet';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -40,7 +40,7 @@ export function SelectField<Value>({
           <Icon icon={ChevronDown} color="textTertiary" />
         </InputFrame>
       </Touchable>
-      <OptionSheet
+      <SelectionSheet
         title={fieldProps.label}
         isOpen={sheet.isOpen}
         onClose={sheet.close}

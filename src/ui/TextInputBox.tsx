@@ -9,7 +9,7 @@ import {
 
 import { InputFrame } from './InputFrame';
 import { MAX_FONT_SCALE } from './Text';
-import { useColors, useIsDark } from './ThemeProvider';
+import { useColors, useIsDarkTheme } from './ThemeProvider';
 import { spacing, typography } from './tokens';
 
 export interface TextInputBoxProps extends TextInputProps {
@@ -31,7 +31,7 @@ export function TextInputBox({
   ...inputProps
 }: TextInputBoxProps) {
   const colors = useColors();
-  const isDark = useIsDark();
+  const isDark = useIsDarkTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isEditable = inputProps.editable ?? true;
 

@@ -46,6 +46,6 @@ export function useColors() {
   return use(ThemeContext).colors;
 }
 
-export function useIsDark() {
+export function useIsDarkTheme() {
   return use(ThemeContext).isDark;
 }

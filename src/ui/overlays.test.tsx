@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { ActionSheet } from './ActionSheet';
 import { Button } from './Button';
-import { useConfirm } from './ConfirmProvider';
+import { useConfirmationDialog } from './ConfirmationProvider';
 import { useSnackbar } from './SnackbarProvider';
 import { UiProvider } from './UiProvider';
 import { useDisclosure } from './useDisclosure';
@@ -94,9 +94,9 @@ describe('ActionSheet', () => {
   }
 });
 
-describe('useConfirm', () => {
+describe('useConfirmationDialog', () => {
   function Question({ onAnswer }: { onAnswer: (isConfirmed: boolean) => void }) {
-    const confirm = useConfirm();
+    const confirm = useConfirmationDialog();
     const options = { title: 'Discard changes?', confirmLabel: 'Discard' };
     return <Button label="Ask" onPress={async () => onAnswer(await confirm(options))} />;
   }

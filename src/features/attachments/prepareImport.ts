@@ -4,7 +4,7 @@ import {
   MAX_ATTACHMENT_BYTES,
   SIGNATURE_BYTE_COUNT,
 } from '@/domain/fileType';
-import { countPdfPages } from '@/features/pdf/openPdf';
+import { countPdfPages } from '@/features/pdf/parsePdf';
 import type { FileStore } from '@/services/fileStore';
 import type { ImageEdits } from '@/services/imageEditor';
 import type { Services } from '@/services/services';

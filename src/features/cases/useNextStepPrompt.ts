@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
 import { strings } from '@/i18n';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 
 import type { NextStepLink } from './nextStepLink';
 
 /** The dialog outlives the form that opens it, so it can be shown while that form closes. */
 export function useNextStepPrompt() {
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
 
   return async (nextStepLink: NextStepLink | null) => {
     if (!nextStepLink) return;

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { strings } from '@/i18n';
-import type { ConfirmOptions } from '@/ui/ConfirmDialog';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import type { ConfirmationRequest } from '@/ui/ConfirmationDialog';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 import { playWarningHaptic } from '@/ui/haptics';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 
@@ -12,7 +12,7 @@ type Purge = () => Promise<PurgeOutcome>;
 
 /** Asks before an irreversible deletion, runs it and reports its outcome. */
 export function useConfirmedPurge(successMessage: string) {
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const showSnackbar = useSnackbar();
 
   const { mutate, isPending } = useMutation({
@@ -26,7 +26,7 @@ export function useConfirmedPurge(successMessage: string) {
     onError: () => showSnackbar({ message: strings.deletion.deleteFailed }),
   });
 
-  async function confirmPurge(question: ConfirmOptions, purge: Purge): Promise<void> {
+  async function confirmPurge(question: ConfirmationRequest, purge: Purge): Promise<void> {
     if (await confirm({ ...question, isDestructive: true })) mutate(purge);
   }
 

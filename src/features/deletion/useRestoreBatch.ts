@@ -6,7 +6,7 @@ import { restoreBatchWithinCaps } from '@/database/deletionRestore';
 import { CapReachedError } from '@/domain/caps';
 import { useDependencies } from '@/features/common/DependenciesContext';
 import { strings } from '@/i18n';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 
@@ -15,7 +15,7 @@ import { getRecordTitle, listParentBatches } from './batchPresentation';
 /** The returned function asks first if deleted parents among `batches` must be restored too. */
 export function useRestoreBatch(batches: DeletedBatch[]): (batch: DeletedBatch) => Promise<void> {
   const { database } = useDependencies();
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const showSnackbar = useSnackbar();
   const text = strings.deletion.restore;
 

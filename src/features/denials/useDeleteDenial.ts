@@ -3,12 +3,12 @@ import { undoLastStatusChange } from '@/database/requestStatus';
 import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
 import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
 import { strings } from '@/i18n';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 
 /** Deleting the denial that set the request's status offers to undo that change. */
 export function useDeleteDenial({ request, history }: RequestDetail) {
   const deleteRecord = useDeleteRecord();
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const undoStatus = useDatabaseMutation((session) => undoLastStatusChange(session, request.id));
 
   return async function deleteDenial(denialId: string): Promise<void> {

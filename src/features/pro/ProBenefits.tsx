@@ -4,7 +4,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n';
-import { IconTile } from '@/ui/IconTile';
+import { TintedIcon } from '@/ui/TintedIcon';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
@@ -19,7 +19,7 @@ export function ProBenefits() {
     <View style={styles.list}>
       {BENEFITS.map(({ icon, title, description }) => (
         <View key={title} style={styles.benefit}>
-          <IconTile icon={icon} tone="primary" />
+          <TintedIcon icon={icon} tone="primary" />
           <View style={styles.text}>
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="secondary">{description}</Text>

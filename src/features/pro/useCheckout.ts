@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ProductId } from '@/domain/entitlement';
 import { strings } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 
@@ -22,7 +22,7 @@ interface Options {
 
 export function useCheckout({ isRenewing, onUnlock }: Options) {
   const services = useServices();
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const showSnackbar = useSnackbar();
   const openSubscriptionSettings = useOpenSubscriptionSettings();
   const [notice, setNotice] = useState<NoticeKind | null>(null);

@@ -5,7 +5,7 @@ import { isApprovalStatus, type RequestStatus } from '@/domain/requestStatus';
 import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Section } from '@/ui/Section';
@@ -23,7 +23,7 @@ export function StatusHistory({
   onUndone: () => void;
 }) {
   const { request, recordedStatus, history } = detail;
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const showSnackbar = useSnackbar();
   const undo = useDatabaseMutation((session) => undoLastStatusChange(session, request.id));
   const previousStatus = history.at(-2)?.status;

@@ -11,8 +11,8 @@ import { strings } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { useConfirm } from '@/ui/ConfirmProvider';
-import { OptionSheet } from '@/ui/OptionSheet';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
+import { SelectionSheet } from '@/ui/SelectionSheet';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { spacing } from '@/ui/tokens';
@@ -48,7 +48,7 @@ export function ReviewStep({
   onClose,
 }: Props) {
   const { fileStore } = useServices();
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const reorderSheet = useDisclosure();
   const index = pages.indexOf(page);
   useHardwareBack(onClose);
@@ -111,7 +111,7 @@ export function ReviewStep({
         />
         <PageTools tools={tools} isDisabled={isBusy} />
       </View>
-      <OptionSheet
+      <SelectionSheet
         title={text.review.reorderTitle(index + 1)}
         isOpen={reorderSheet.isOpen}
         onClose={reorderSheet.close}

@@ -5,7 +5,7 @@ import type { PageEdits, ScanPage } from '@/domain/scanPage';
 import { navigateBack } from '@/features/common/routes';
 import { strings } from '@/i18n';
 import type { CameraHandle } from '@/services/camera';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 
 import { CameraStep } from './CameraStep';
 import { CropStep } from './CropStep';
@@ -20,7 +20,7 @@ const text = strings.scan;
 
 /** Shows one step of a scan at a time. The pages are in a draft, so they survive a relaunch. */
 export function ScanFlow({ target, pages }: { target: AttachmentTarget; pages: ScanPage[] }) {
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const pageActions = usePageActions(target);
   const save = useSaveScan(target);
   const [step, setStep] = useState<Step>(pages.length > 0 ? 'review' : 'camera');

@@ -1,5 +1,5 @@
 import { loadPdfLibrary } from '@/features/pdf/loadPdfLibrary';
-import { openPdf } from '@/features/pdf/openPdf';
+import { parsePdf } from '@/features/pdf/parsePdf';
 import type { FileStore } from '@/services/fileStore';
 
 /** Joins the first page of each PDF. The rest is dropped, since iOS can print a blank second page. */
@@ -9,7 +9,7 @@ export async function joinFirstPages(
 ): Promise<Uint8Array> {
   const output = await loadPdfLibrary().PDFDocument.create({ updateMetadata: false });
   for (const uri of pdfUris) {
-    const source = await openPdf(await fileStore.readBytes(uri));
+    const source = await parsePdf(await fileStore.readBytes(uri));
     if (!source) throw new Error(`The printed page at uri "${uri}" is not a readable PDF`);
     for (const page of await output.copyPages(source, [0])) output.addPage(page);
   }

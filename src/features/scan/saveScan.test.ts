@@ -2,7 +2,7 @@ import { PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
 
 import { MAX_ATTACHMENT_BYTES } from '@/domain/fileType';
 import { FULL_CROP } from '@/domain/imageGeometry';
-import { countPdfPages } from '@/features/pdf/openPdf';
+import { countPdfPages } from '@/features/pdf/parsePdf';
 
 import { addAttachment } from '../../../test/builders';
 import {

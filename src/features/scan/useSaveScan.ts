@@ -7,7 +7,7 @@ import { useTextRecognition } from '@/features/attachments/useTextRecognition';
 import { useDependencies } from '@/features/common/DependenciesContext';
 import { navigateBack } from '@/features/common/routes';
 import { strings } from '@/i18n';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 
@@ -18,7 +18,7 @@ const text = strings.scan;
 /** Saves the scan and leaves the screen. */
 export function useSaveScan(target: AttachmentTarget) {
   const dependencies = useDependencies();
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const showSnackbar = useSnackbar();
   const startTextRecognition = useTextRecognition();
   const [printedPageCount, setPrintedPageCount] = useState(0);

@@ -4,7 +4,7 @@ import { useSettings, useUpdateSettings } from '@/features/common/useSettings';
 import { strings } from '@/i18n';
 import { APPEARANCES, type Settings } from '@/services/settings';
 import { ListRow } from '@/ui/ListRow';
-import { OptionSheet } from '@/ui/OptionSheet';
+import { SelectionSheet } from '@/ui/SelectionSheet';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 import { useDisclosure } from '@/ui/useDisclosure';
 
@@ -31,7 +31,7 @@ export function AppearanceRow() {
         icon={SunMoon}
         onPress={sheet.open}
       />
-      <OptionSheet
+      <SelectionSheet
         title={strings.settings.appearance}
         options={OPTIONS}
         value={settings.appearance}

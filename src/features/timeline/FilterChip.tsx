@@ -2,7 +2,7 @@ import { Keyboard } from 'react-native';
 
 import { strings } from '@/i18n';
 import { Chip } from '@/ui/Chip';
-import { type Option, OptionSheet } from '@/ui/OptionSheet';
+import { type Option, SelectionSheet } from '@/ui/SelectionSheet';
 import { useDisclosure } from '@/ui/useDisclosure';
 
 const MAXIMUM_LABEL_LENGTH = 24;
@@ -43,7 +43,7 @@ export function FilterChip<Value>({ name, allLabel, options, value, onChange }: 
         isSelected={selectedOption !== undefined}
         onPress={openSheet}
       />
-      <OptionSheet<Value | undefined>
+      <SelectionSheet<Value | undefined>
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={name}

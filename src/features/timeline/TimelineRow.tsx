@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SearchTerm } from '@/domain/searchText';
 import type { TimelineEvent } from '@/domain/timelineEvent';
 import { formatMonth, formatMonthAndDay } from '@/i18n/formatDate';
-import { IconTile } from '@/ui/IconTile';
+import { TintedIcon } from '@/ui/TintedIcon';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/ThemeProvider';
@@ -42,7 +42,7 @@ export const TimelineRow = memo(function TimelineRow({
       )}
       <Touchable onPress={() => router.push(getEventPath(event))} style={styles.row}>
         <View style={styles.marker}>
-          <IconTile {...getEventAppearance(event.titleKey)} />
+          <TintedIcon {...getEventAppearance(event.titleKey)} />
           {!isLast && <View style={[styles.connector, { backgroundColor: colors.outline }]} />}
         </View>
         <View style={styles.content}>

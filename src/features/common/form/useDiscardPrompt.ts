@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import type { RefObject } from 'react';
 
 import { strings } from '@/i18n';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 
 interface Options {
   hasChanges: boolean;
@@ -15,7 +15,7 @@ interface Options {
 /** Asks before a screen with changes closes, by button, gesture or Android's back button. */
 export function useDiscardPrompt({ hasChanges, isFinishedRef, onDiscard }: Options): void {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
 
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!isFinishedRef.current) {

@@ -2,7 +2,7 @@ import type { PDFDocument } from '@cantoo/pdf-lib';
 
 import type { Dependencies } from '@/database/dependencies';
 import type { Attachment } from '@/domain/attachment';
-import { openPdf } from '@/features/pdf/openPdf';
+import { parsePdf } from '@/features/pdf/parsePdf';
 
 import { layOutImageExhibit, layOutPdfExhibit } from '../pdf/layOutExhibit';
 
@@ -56,7 +56,7 @@ async function layOutAttachment(
   try {
     if ((await fileStore.getSize(uri)) === null) return 'missing';
     if (mimeType !== 'application/pdf') return await layOutImage(dependencies, uri, mimeType);
-    const source = await openPdf(await fileStore.readBytes(uri));
+    const source = await parsePdf(await fileStore.readBytes(uri));
     return source ? await layOutPdfExhibit(source) : 'unreadable';
   } catch {
     return 'unreadable';

@@ -1,7 +1,7 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
 import type { Dependencies } from '@/database/dependencies';
-import { openPdf } from '@/features/pdf/openPdf';
+import { parsePdf } from '@/features/pdf/parsePdf';
 
 import { REPORT_LAYOUT } from './reportLayout';
 
@@ -14,7 +14,7 @@ export async function printPdf(
 ): Promise<PDFDocument> {
   const uri = await pdfPrinter.printHtml(html, REPORT_LAYOUT);
   try {
-    const document = await openPdf(await fileStore.readBytes(uri));
+    const document = await parsePdf(await fileStore.readBytes(uri));
     if (!document) throw new Error(`The printed file "${uri}" is not a readable PDF`);
     return document;
   } finally {

@@ -11,7 +11,7 @@ import {
   type ReportScope,
 } from '@/domain/report';
 import { strings } from '@/i18n';
-import type { Option } from '@/ui/OptionSheet';
+import type { Option } from '@/ui/SelectionSheet';
 
 export const ALL_DATES_CHOICE = 'all';
 export const DATE_RANGE_CHOICE = 'range';

@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { removeFiles } from '@/features/attachments/runWithFileCleanup';
 import { strings } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
-import { useConfirm } from '@/ui/ConfirmProvider';
+import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 
 import type { ReportPdf } from '../createReportPdf';
@@ -27,7 +27,7 @@ function describeOmissions(omitted: OmittedAttachment[]): string {
 export function useShareReport({ uri, omitted }: ReportPdf): () => Promise<void> {
   const { fileStore, shareSheet } = useServices();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirm = useConfirmationDialog();
   const showSnackbar = useSnackbar();
   const isSharedRef = useRef(false);
 

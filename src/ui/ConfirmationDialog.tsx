@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { useColors } from './ThemeProvider';
 import { radius, spacing } from './tokens';
 
-export interface ConfirmOptions {
+export interface ConfirmationRequest {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -17,14 +17,14 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-export function ConfirmDialog({
+export function ConfirmationDialog({
   title,
   message,
   confirmLabel,
   cancelLabel = strings.ui.cancel,
   isDestructive = false,
   onAnswer,
-}: ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void }) {
+}: ConfirmationRequest & { onAnswer: (isConfirmed: boolean) => void }) {
   const colors = useColors();
   useModalRegistration(true);
 

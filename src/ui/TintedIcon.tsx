@@ -4,7 +4,7 @@ import { Icon, type IconComponent } from './Icon';
 import { useColors } from './ThemeProvider';
 import { radius, toneColors, type Tone } from './tokens';
 
-export function IconTile({ icon, tone = 'neutral' }: { icon: IconComponent; tone?: Tone }) {
+export function TintedIcon({ icon, tone = 'neutral' }: { icon: IconComponent; tone?: Tone }) {
   const colors = useColors();
   const { foreground, background } = toneColors[tone];
 

@@ -18,7 +18,7 @@ interface Props<Value> extends SheetProps {
   onSelect: (value: Value) => void;
 }
 
-export function OptionSheet<Value>({ options, value, onSelect, ...sheetProps }: Props<Value>) {
+export function SelectionSheet<Value>({ options, value, onSelect, ...sheetProps }: Props<Value>) {
   function selectValue(nextValue: Value) {
     onSelect(nextValue);
     sheetProps.onClose();

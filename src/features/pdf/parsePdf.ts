@@ -3,7 +3,7 @@ import type { PDFDocument } from '@cantoo/pdf-lib';
 import { loadPdfLibrary } from './loadPdfLibrary';
 
 /** Resolves null for a PDF that needs a password, cannot be parsed or has no pages. */
-export async function openPdf(bytes: Uint8Array): Promise<PDFDocument | null> {
+export async function parsePdf(bytes: Uint8Array): Promise<PDFDocument | null> {
   const { PDFDocument } = loadPdfLibrary();
   try {
     // The empty password opens files that only restrict editing or printing.
@@ -15,8 +15,8 @@ export async function openPdf(bytes: Uint8Array): Promise<PDFDocument | null> {
   }
 }
 
-/** Resolves null where `openPdf` does. */
+/** Resolves null where `parsePdf` does. */
 export async function countPdfPages(bytes: Uint8Array): Promise<number | null> {
-  const document = await openPdf(bytes);
+  const document = await parsePdf(bytes);
   return document?.getPageCount() ?? null;
 }

@@ -1,5 +1,5 @@
 import { createPdfBytes } from '../../../test/createPdfBytes';
-import { countPdfPages } from './openPdf';
+import { countPdfPages } from './parsePdf';
 
 test('counts the pages of a PDF', async () => {
   expect(await countPdfPages(await createPdfBytes({ pageCount: 4 }))).toBe(4);

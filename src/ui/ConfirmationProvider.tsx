@@ -1,14 +1,14 @@
 import { createContext, use, useCallback, useRef, useState, type PropsWithChildren } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
+import { ConfirmationDialog, type ConfirmationRequest } from './ConfirmationDialog';
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+type Confirm = (options: ConfirmationRequest) => Promise<boolean>;
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ConfirmationContext = createContext<Confirm | null>(null);
 
-export function ConfirmProvider({ children }: PropsWithChildren) {
-  const [options, setOptions] = useState<ConfirmOptions | null>(null);
+export function ConfirmationProvider({ children }: PropsWithChildren) {
+  const [options, setOptions] = useState<ConfirmationRequest | null>(null);
   const resolveRef = useRef<((isConfirmed: boolean) => void) | null>(null);
 
   const confirm = useCallback<Confirm>((nextOptions) => {
@@ -27,16 +27,16 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmationContext value={confirm}>
       {children}
-      {options && <ConfirmDialog {...options} onAnswer={handleAnswer} />}
-    </ConfirmContext>
+      {options && <ConfirmationDialog {...options} onAnswer={handleAnswer} />}
+    </ConfirmationContext>
   );
 }
 
 /** Returns a function that shows a dialog and resolves to whether the user confirmed. */
-export function useConfirm() {
-  const confirm = use(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm requires a UiProvider ancestor');
+export function useConfirmationDialog() {
+  const confirm = use(ConfirmationContext);
+  if (!confirm) throw new Error('useConfirmationDialog requires a UiProvider ancestor');
   return confirm;
 }
