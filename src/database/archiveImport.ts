@@ -12,7 +12,7 @@ import type { SqlValue } from '@/services/databaseFile';
 
 import { describeTable, findRecordType, selectFields } from './archiveTables';
 import type { Session } from './database';
-import { communications, requests, statusChanges } from './schema';
+import { communications, requests } from './schema';
 import { createSearchText } from './searchText';
 
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
@@ -90,12 +90,6 @@ export async function upsertRecords(
      ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
     parameters,
   );
-}
-
-export async function removeStatusChanges(session: Session, ids: string[]): Promise<void> {
-  await session.orm
-    .delete(statusChanges)
-    .where(sql`${statusChanges.id} IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`);
 }
 
 /** A merge can combine a moved request with a communication that predates the move. */

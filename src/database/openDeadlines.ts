@@ -4,6 +4,7 @@ import type { OwnerType } from '@/domain/record';
 
 import { APPEALED_DENIAL_ID } from './appealedDenial';
 import type { Session } from './database';
+import { LIVE_STATUS_CHANGES } from './statusChanges';
 
 // Each branch selects the same columns.
 const OPEN_DEADLINES = `
@@ -19,7 +20,7 @@ const OPEN_DEADLINES = `
   WHERE denial.deleted_at IS NULL AND denial.appeal_deadline IS NOT NULL
     AND denial.appeal_waived_at IS NULL AND request.status <> 'withdrawn'
     AND NOT EXISTS (
-      SELECT 1 FROM status_changes approval
+      SELECT 1 FROM ${LIVE_STATUS_CHANGES} approval
       WHERE approval.request_id = request.id AND approval.status = 'approved'
         AND approval.changed_on >= denial.decided_on)
     AND NOT EXISTS (

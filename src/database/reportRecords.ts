@@ -24,6 +24,7 @@ import {
   statusChanges,
   treatments,
 } from './schema';
+import { selectLiveStatusChanges } from './statusChanges';
 
 export interface ReportCase extends Case {
   /** Null unless the case is an appeal of a denial. */
@@ -96,11 +97,10 @@ export async function listReportRequests(
     .from(requests)
     .where(and(isNull(requests.deletedAt), isInScope))
     .orderBy(sql`coalesce(${requests.submittedOn}, ${requests.createdAt})`, requests.createdAt);
-  const changeRows = await orm
-    .select()
-    .from(statusChanges)
-    .where(inArray(statusChanges.requestId, requestIds))
-    .orderBy(statusChanges.changedOn, statusChanges.createdAt);
+  const changeRows = await selectLiveStatusChanges(
+    session,
+    inArray(statusChanges.requestId, requestIds),
+  ).orderBy(statusChanges.changedOn, statusChanges.createdAt);
   const denialRows = await orm
     .select(omitSearchText(getTableColumns(denials)))
     .from(denials)

@@ -1,6 +1,8 @@
 import { addDenial } from '../../test/builders';
 import { createRequestFixture } from '../../test/createRequestFixture';
+import { listReportRequests } from './reportRecords';
 import { expireApprovals, undoLastStatusChange } from './requestStatus';
+import { listTimelinePage } from './timeline';
 
 describe('changing the status', () => {
   test('adds a dated entry to the history', async () => {
@@ -79,6 +81,34 @@ describe('undo', () => {
     const { database, requestId, readHistory } = await createRequestFixture();
     await database.write((session) => undoLastStatusChange(session, requestId));
     expect(await readHistory()).toEqual([['submitted', '2026-11-03']]);
+  });
+});
+
+describe('an undone change', () => {
+  async function createUndoneFixture() {
+    const fixture = await createRequestFixture();
+    await fixture.changeStatus({ status: 'approved' });
+    await fixture.database.write((session) => undoLastStatusChange(session, fixture.requestId));
+    return fixture;
+  }
+
+  test('is not in the history', async () => {
+    const { readHistory } = await createUndoneFixture();
+    expect(await readHistory()).toEqual([['submitted', '2026-11-03']]);
+  });
+
+  test('is not in the timeline', async () => {
+    const { database } = await createUndoneFixture();
+    const { events } = await database.read((session) => listTimelinePage(session, {}));
+    expect(events.map(({ type }) => type)).toEqual(['treatment', 'request']);
+  });
+
+  test('is not in a report', async () => {
+    const { database } = await createUndoneFixture();
+    const requests = await database.read((session) =>
+      listReportRequests(session, { type: 'everyone' }),
+    );
+    expect(requests).toMatchObject([{ statusChanges: [{ status: 'submitted' }] }]);
   });
 });
 

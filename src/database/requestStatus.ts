@@ -15,7 +15,7 @@ import { assertOnOrAfter, FieldValidationError } from '@/domain/validation';
 import type { Session } from './database';
 import { getRecord, updateRecord } from './records';
 import { requests } from './schema';
-import { appendStatusChange, listStatusChanges, removeStatusChange } from './statusChanges';
+import { appendStatusChange, listStatusChanges, updateStatusChange } from './statusChanges';
 
 /** Returns the status before expiry: for an expired request, the approval that expired. */
 export async function getRecordedStatus(
@@ -63,7 +63,7 @@ export async function changeRequestStatus(
   });
 }
 
-/** Removes the last status change and the dates that it set. The first change always stays. */
+/** Marks the last change as undone and clears the dates that it set. The first change stays. */
 export async function undoLastStatusChange(session: Session, requestId: string): Promise<void> {
   const request = await getRecord(session, 'request', requestId);
   const history = await listStatusChanges(session, requestId);
@@ -72,9 +72,11 @@ export async function undoLastStatusChange(session: Session, requestId: string):
   if (!lastChange || !previousChange) return;
 
   const wasEverApproved = history.some(({ status }) => isApprovalStatus(status));
-  await removeStatusChange(session, lastChange.id);
+  // A merged history can hold one submission from each phone.
+  const wasEverSubmitted = history.some(({ status }) => status === 'submitted');
+  await updateStatusChange(session, lastChange, { undoneAt: session.now });
   await setRequestStatus(session, request, previousChange.status, {
-    ...(lastChange.status === 'submitted' && { submittedOn: null }),
+    ...(lastChange.status === 'submitted' && !wasEverSubmitted && { submittedOn: null }),
     ...(!wasEverApproved && { approvedFrom: null, approvedUntil: null }),
   });
 }

@@ -112,6 +112,7 @@ export const statusChanges = sqliteTable(
     denialId: text('denial_id').references(() => denials.id, { onDelete: 'set null' }),
     status: text('status', { enum: RECORDED_STATUSES }).notNull(),
     changedOn: text('changed_on').notNull(),
+    undoneAt: text('undone_at'),
   },
   (table) => [
     index('status_changes_request').on(table.requestId, table.createdAt),

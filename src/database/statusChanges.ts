@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
 import { type CalendarDate, getNextInstant } from '@/domain/calendarDate';
 import { assertDatesWithinLimit } from '@/domain/fieldSchemas';
@@ -10,21 +10,28 @@ import type { Session } from './database';
 import { createMetadata } from './records';
 import { statusChanges } from './schema';
 
-/** Returns the changes in the order in which they were recorded. A request has at least one. */
+/** The changes that are not undone, for the `FROM` clause of raw SQL. */
+export const LIVE_STATUS_CHANGES = '(SELECT * FROM status_changes WHERE undone_at IS NULL)';
+
+export function selectLiveStatusChanges({ orm }: Session, condition: SQL) {
+  return orm
+    .select()
+    .from(statusChanges)
+    .where(and(isNull(statusChanges.undoneAt), condition));
+}
+
+/** Returns the live changes in the order in which they were recorded. A request has at least one. */
 export async function listStatusChanges(
   session: Session,
   requestId: string,
 ): Promise<StatusChange[]> {
-  return session.orm
-    .select()
-    .from(statusChanges)
-    .where(eq(statusChanges.requestId, requestId))
-    .orderBy(statusChanges.createdAt, statusChanges.changedOn);
+  const query = selectLiveStatusChanges(session, eq(statusChanges.requestId, requestId));
+  return query.orderBy(statusChanges.createdAt, statusChanges.changedOn);
 }
 
 export async function appendStatusChange(
   session: Session,
-  fields: StatusChangeFields,
+  fields: Omit<StatusChangeFields, 'undoneAt'>,
 ): Promise<void> {
   assertDatesWithinLimit(fields, session.today);
   const lastChange = (await listStatusChanges(session, fields.requestId)).at(-1);
@@ -44,10 +51,6 @@ export async function updateStatusChange(
     .update(statusChanges)
     .set({ ...changes, updatedAt: getNextInstant(change.updatedAt, session.now) })
     .where(eq(statusChanges.id, change.id));
-}
-
-export async function removeStatusChange(session: Session, id: string): Promise<void> {
-  await session.orm.delete(statusChanges).where(eq(statusChanges.id, id));
 }
 
 /** Rejects a new `date` for `change` that passes the approval or denial before or after it. */

@@ -1,6 +1,8 @@
 import type { RecordType } from '@/domain/record';
 import type { TimelineCategory, TimelineEventType } from '@/domain/timelineEvent';
 
+import { LIVE_STATUS_CHANGES } from './statusChanges';
+
 /** One branch of the timeline union. The strings are SQL; the event's row has the alias `record`. */
 export interface TimelineSource {
   type: TimelineEventType;
@@ -84,7 +86,7 @@ export const TIMELINE_SOURCES: readonly TimelineSource[] = [
   {
     type: 'status_change',
     category: 'status_change',
-    from: `status_changes record ${JOIN_REQUEST}`,
+    from: `${LIVE_STATUS_CHANGES} record ${JOIN_REQUEST}`,
     // The request's own event covers draft and submitted, and a denial covers the change it caused.
     where: `request.deleted_at IS NULL AND record.status NOT IN ('draft', 'submitted')
       AND NOT EXISTS (SELECT 1 FROM denials WHERE id = record.denial_id AND deleted_at IS NULL)`,

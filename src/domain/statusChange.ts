@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { dateSchema, idSchema, optionalIdSchema } from './fieldSchemas';
+import { dateSchema, idSchema, optionalIdSchema, optionalInstantSchema } from './fieldSchemas';
 import type { RecordMetadata } from './record';
 import { approvalPeriodShape, checkApprovalPeriod } from './request';
 import { isApprovalStatus, RECORDED_STATUSES } from './requestStatus';
@@ -10,6 +10,8 @@ export const statusChangeSchema = z.object({
   status: z.enum(RECORDED_STATUSES),
   changedOn: dateSchema,
   denialId: optionalIdSchema,
+  /** An undone change is kept so that a merge can tell it from an unknown one. */
+  undoneAt: optionalInstantSchema,
 });
 
 export const statusFormSchema = statusChangeSchema
@@ -20,6 +22,10 @@ export const statusFormSchema = statusChangeSchema
 export type StatusChangeFields = z.output<typeof statusChangeSchema>;
 export type StatusFormFields = z.output<typeof statusFormSchema>;
 export type StatusChange = StatusChangeFields & RecordMetadata;
+
+export function isLiveChange({ undoneAt }: StatusChange): boolean {
+  return undoneAt === null;
+}
 
 /** Returns the current approval, unless a partial denial caused it and therefore dates it. */
 export function findEditableApproval(history: StatusChange[]): StatusChange | undefined {

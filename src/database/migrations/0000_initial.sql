@@ -170,6 +170,7 @@ CREATE TABLE `status_changes` (
 	`denial_id` text,
 	`status` text NOT NULL,
 	`changed_on` text NOT NULL,
+	`undone_at` text,
 	FOREIGN KEY (`request_id`) REFERENCES `requests`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`denial_id`) REFERENCES `denials`(`id`) ON UPDATE no action ON DELETE set null
 );

@@ -2,7 +2,6 @@ import {
   deferForeignKeys,
   MAX_UPSERT_ROW_COUNT,
   moveCommunicationsToRequests,
-  removeStatusChanges,
   upsertRecords,
 } from '@/database/archiveImport';
 import type { Session } from '@/database/database';
@@ -26,7 +25,6 @@ export async function applyImportPlan(
   const advanceProgress = createProgressCounter(countWrites(plan), options);
   await deferForeignKeys(session);
   for (const batchId of plan.deletionBatchIds) await restoreBatch(session, batchId);
-  await removeStatusChanges(session, plan.replacedChangeIds);
 
   for (const collection of COLLECTIONS) {
     const records = plan.writes[collection];

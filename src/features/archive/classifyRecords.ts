@@ -15,7 +15,7 @@ import { describeRecord } from './recordErrors';
 import { TransferError } from './TransferError';
 
 /** How a record of the file compares with the local record that has its id. */
-export type Comparison = 'absent_locally' | 'newer' | 'same' | 'older';
+export type Comparison = 'absent_locally' | 'newer' | 'not_newer';
 
 export interface Classification {
   /** By id. Holds every record of the file that is not skipped. */
@@ -28,9 +28,8 @@ export interface Classification {
 
 function compareVersions(incoming: IncomingRecord, local: LocalVersion | undefined): Comparison {
   if (!local) return 'absent_locally';
-  const { updatedAt } = incoming.record;
-  if (!incoming.json.updatedAt || updatedAt < local.updatedAt) return 'older';
-  return updatedAt > local.updatedAt ? 'newer' : 'same';
+  const isNewer = incoming.json.updatedAt && incoming.record.updatedAt > local.updatedAt;
+  return isNewer ? 'newer' : 'not_newer';
 }
 
 function listParents({ record }: IncomingRecord, recordType?: RecordType): RecordKey[] {

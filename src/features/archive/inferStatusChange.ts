@@ -1,6 +1,7 @@
 import type { ArchiveRecord } from '@/domain/archive';
 import { type CalendarDate, getCalendarDate, getNextInstant } from '@/domain/calendarDate';
 import { isApprovalStatus, isDecisionStatus, type RecordedStatus } from '@/domain/requestStatus';
+import { isLiveChange } from '@/domain/statusChange';
 
 type Request = ArchiveRecord<'requests'>;
 type Denial = ArchiveRecord<'denials'>;
@@ -17,6 +18,10 @@ function findLatest<Item>(items: readonly Item[], getKey: (item: Item) => string
     (latest, item) => (latest && getKey(latest) > getKey(item) ? latest : item),
     undefined,
   );
+}
+
+export function findLastChange(history: readonly StatusChange[]): StatusChange | undefined {
+  return findLatest(history.filter(isLiveChange), (change) => change.createdAt + change.changedOn);
 }
 
 function findChangeDate(request: Request, lastDenial?: Denial): CalendarDate | null | undefined {
@@ -44,7 +49,8 @@ function isCausedBy(denial: Denial, status: RecordedStatus, changedOn: CalendarD
 
 /**
  * Returns the status change that brings `history` to the status of `request`, for a file that has
- * no history of it. Returns null if `history` already ends in that status.
+ * no history of it. Returns null if `history` already ends in that status. `history` includes
+ * the undone changes, so that the derived id is not one of theirs.
  */
 export function inferStatusChange(
   request: Request,
@@ -53,7 +59,7 @@ export function inferStatusChange(
   timeZone: string,
 ): StatusChange | null {
   const status: RecordedStatus = request.status === 'expired' ? 'approved' : request.status;
-  const lastChange = findLatest(history, ({ createdAt }) => createdAt);
+  const lastChange = findLastChange(history);
   if (lastChange?.status === status) return null;
   if (lastChange && request.status === 'expired' && isApprovalStatus(lastChange.status)) {
     return null;
@@ -65,7 +71,7 @@ export function inferStatusChange(
     findChangeDate(request, lastDenial) ?? getCalendarDate(fallbackInstant, timeZone);
   // The change follows `history`, so it cannot predate a decision in it.
   const changedOn = history
-    .filter((change) => isDecisionStatus(change.status))
+    .filter((change) => isLiveChange(change) && isDecisionStatus(change.status))
     .reduce((date, change) => (change.changedOn > date ? change.changedOn : date), inferredDate);
   const createdAt = lastChange
     ? getNextInstant(lastChange.createdAt, request.updatedAt)
@@ -77,6 +83,7 @@ export function inferStatusChange(
     status,
     changedOn,
     denialId: lastDenial && isCausedBy(lastDenial, status, changedOn) ? lastDenial.id : null,
+    undoneAt: null,
     createdAt,
     updatedAt: createdAt,
   };

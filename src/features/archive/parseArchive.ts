@@ -23,7 +23,7 @@ import {
 } from './incomingRecord';
 import { normalizeInstants } from './normalizeInstants';
 import { createProgressCounter, type TaskOptions } from './progress';
-import { describeRecord, parseRecord, quoteValue } from './recordErrors';
+import { createFieldError, describeRecord, parseRecord, quoteValue } from './recordErrors';
 import { TransferError } from './TransferError';
 
 const PROGRESS_INTERVAL = 200;
@@ -138,6 +138,9 @@ function parseElement(
   exportedAt: Instant,
 ): ArchiveRecord {
   const record = parseRecord(schema, source.json, source);
+  if (record.previousRequestId === record.id) {
+    throw createFieldError(source, 'previousRequestId', hints.selfReference);
+  }
   record.updatedAt ??= exportedAt;
   record.createdAt ??= record.addedAt ?? record.updatedAt;
   return record as unknown as ArchiveRecord;

@@ -1,4 +1,4 @@
-import { type LocalVersions, readLocalVersions } from '@/database/archiveImport';
+import { type LocalVersion, type LocalVersions, readLocalVersions } from '@/database/archiveImport';
 import type { Session } from '@/database/database';
 import {
   type ArchiveCollections,
@@ -10,10 +10,10 @@ import {
 } from '@/domain/archive';
 import { RECORD_TYPES, type RecordType } from '@/domain/record';
 
-import { type Classification, classifyRecords, type Comparison } from './classifyRecords';
+import { type Classification, classifyRecords } from './classifyRecords';
 import type { ParsedArchive } from './incomingRecord';
 import { mergeRecords } from './mergeRecords';
-import { planHistory } from './planHistory';
+import { reconcileStatuses } from './reconcileStatuses';
 
 export const OUTCOMES = ['added', 'updated', 'restored', 'unchanged', 'skipped'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
@@ -23,22 +23,23 @@ export type OutcomeCounts = Record<Outcome, Partial<Record<RecordType, number>>>
 
 export interface ImportPlan {
   writes: ArchiveCollections;
-  /** The local status changes that the history of a newer request lacks. */
-  replacedChangeIds: string[];
   deletionBatchIds: string[];
   /** The attachments of the file that are not skipped. */
   attachments: ArchiveRecord<'attachments'>[];
   counts: OutcomeCounts;
 }
 
-const OUTCOME_BY_COMPARISON: Record<Comparison, Outcome> = {
-  absent_locally: 'added',
-  newer: 'updated',
-  same: 'unchanged',
-  older: 'unchanged',
-};
+function getOutcome(localVersion: LocalVersion | undefined, isWritten: boolean): Outcome {
+  if (!localVersion) return 'added';
+  if (localVersion.deletionBatchId) return 'restored';
+  return isWritten ? 'updated' : 'unchanged';
+}
 
-function countOutcomes(classification: Classification, local: LocalVersions): OutcomeCounts {
+function countOutcomes(
+  classification: Classification,
+  local: LocalVersions,
+  writes: ArchiveCollections,
+): OutcomeCounts {
   const counts: OutcomeCounts = {
     added: {},
     updated: {},
@@ -51,10 +52,10 @@ function countOutcomes(classification: Classification, local: LocalVersions): Ou
     const countRecord = (outcome: Outcome) => {
       counts[outcome][recordType] = (counts[outcome][recordType] ?? 0) + 1;
     };
-    classification.comparisons[collection].forEach((comparison, id) => {
-      const isDeleted = local[collection].get(id)?.deletionBatchId;
-      countRecord(isDeleted ? 'restored' : OUTCOME_BY_COMPARISON[comparison]);
-    });
+    const writtenIds = new Set(writes[collection].map(({ id }) => id));
+    for (const id of classification.comparisons[collection].keys()) {
+      countRecord(getOutcome(local[collection].get(id), writtenIds.has(id)));
+    }
     for (const element of classification.skippedElements) {
       if (element.collection === collection) countRecord('skipped');
     }
@@ -74,17 +75,15 @@ export async function planImport(session: Session, archive: ParsedArchive): Prom
     mergedRecords[name] = await mergeRecords(session, name, incomingRecords, comparisons[name]);
   }
   const writes = mergedRecords as ArchiveCollections;
-  const history = await planHistory(session, archive, classification, writes);
-  writes.statusChanges = history.changes;
+  Object.assign(writes, await reconcileStatuses(session, archive, writes));
   clearDanglingLinks(writes, (name, id) => comparisons[name].has(id) || local[name].has(id));
 
   return {
     writes,
-    replacedChangeIds: history.replacedChangeIds,
     deletionBatchIds: [...classification.deletionBatchIds],
     attachments: archive.collections.attachments
       .map(({ record }) => record)
       .filter(({ id }) => comparisons.attachments.has(id)),
-    counts: countOutcomes(classification, local),
+    counts: countOutcomes(classification, local, writes),
   };
 }

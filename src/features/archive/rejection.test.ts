@@ -64,6 +64,11 @@ const cases: [description: string, content: string | Uint8Array, message: RegExp
     /^Denial 1.* missing request: "requestId"/,
   ],
   [
+    'a request that renews itself',
+    stringifyWith({ request: { previousRequestId: ARCHIVE_IDS.request } }),
+    /^Request 1.*"previousRequestId".*cannot be a renewal of itself/,
+  ],
+  [
     'an owner of another type',
     stringifyWith({ attachment: { ownerType: 'case' } }),
     /^Attachment 1.* missing case: "ownerId"/,

@@ -3,6 +3,7 @@ import { getTableColumns } from 'drizzle-orm';
 import { RECORD_TABLES } from '@/database/hierarchy';
 import { updateRecord } from '@/database/records';
 import { createReminder } from '@/database/reminders';
+import { undoLastStatusChange } from '@/database/requestStatus';
 import { reminders, statusChanges } from '@/database/schema';
 
 import { addRecordTree } from '../../../test/addRecordTree';
@@ -45,6 +46,7 @@ async function fillEveryColumn({ database }: TransferFixture): Promise<void> {
   const instant = '2026-12-24T18:30:15.250Z';
 
   await database.write(async (session) => {
+    await undoLastStatusChange(session, ids.request);
     await updateRecord(session, 'treatment', ids.treatment, {
       patientName: 'Zoë',
       prescriber: 'Dr. Ruiz',

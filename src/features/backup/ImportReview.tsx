@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileX from 'lucide-react-native/icons/file-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import { getCalendarDate } from '@/domain/calendarDate';
@@ -29,7 +28,7 @@ interface Props {
 
 export function ImportReview({ preview, error, onConfirm, onChooseFile }: Props) {
   const { clock } = useServices();
-  const { file, hasChanges, missingFileCount, replacedChangeCount } = preview;
+  const { file, hasChanges, missingFileCount } = preview;
   const isBackup = file.backupIndex !== null;
   const { exportedAt } = file.archive;
   const eyebrow =
@@ -61,14 +60,6 @@ export function ImportReview({ preview, error, onConfirm, onChooseFile }: Props)
           icon={FileX}
           title={isBackup ? text.notInBackupTitle : text.noAttachmentsTitle}
           message={missingFileCount > 0 ? text.willBeMissing(missingFileCount) : text.noAttachments}
-        />
-      )}
-      {replacedChangeCount > 0 && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title={text.replacedHistoryTitle}
-          message={text.replacedHistory(replacedChangeCount)}
         />
       )}
       <OutcomeRows

@@ -17,7 +17,6 @@ export interface ImportPreview extends FilePlan {
   file: ImportFile;
   counts: OutcomeCounts;
   hasChanges: boolean;
-  replacedChangeCount: number;
 }
 
 /** Changes nothing. Throws `TransferError` if `file` does not fit the local records. */
@@ -30,13 +29,7 @@ export function previewImport(
     const filePlan = await planFiles(session, fileStore, plan.attachments, file.backupIndex);
     const changeCount =
       countWrites(plan) + plan.deletionBatchIds.length + filePlan.restorableFiles.length;
-    return {
-      ...filePlan,
-      file,
-      counts: plan.counts,
-      hasChanges: changeCount > 0,
-      replacedChangeCount: plan.replacedChangeIds.length,
-    };
+    return { ...filePlan, file, counts: plan.counts, hasChanges: changeCount > 0 };
   });
 }
 

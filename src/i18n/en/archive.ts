@@ -43,9 +43,6 @@ export const archiveStrings = {
   noAttachments: 'An archive holds the names of attached files, not the files themselves.',
   willBeMissing: (count: number) => `${formatCount(count, 'file')} will be listed as missing.`,
   notInBackupTitle: 'Some files are not in this backup',
-  replacedHistoryTitle: 'The file has a newer status history',
-  replacedHistory: (count: number) =>
-    `It will replace ${formatCount(count, 'status change')} on this phone. Denials, appeals and communications stay.`,
   importAction: 'Import',
   restoreAction: 'Restore backup',
   importedTitle: 'Import finished',
@@ -120,6 +117,7 @@ export const archiveStrings = {
     version: (version: number) => `It needs the number ${version}.`,
     oneOf: (values: string) => `Use one of: ${values}.`,
     notEmpty: 'It cannot be empty.',
+    selfReference: 'A request cannot be a renewal of itself.',
     tooSmall: 'This number is too small.',
   },
 };

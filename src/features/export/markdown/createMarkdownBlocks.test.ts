@@ -2,6 +2,7 @@ import MarkdownIt from 'markdown-it';
 
 import type { Database } from '@/database/database';
 import { deleteRecord } from '@/database/deletionBatch';
+import { undoLastStatusChange } from '@/database/requestStatus';
 
 import { addRecordTree } from '../../../../test/addRecordTree';
 import {
@@ -11,6 +12,7 @@ import {
   addRequest,
   addTreatment,
 } from '../../../../test/builders';
+import { createRequestFixture } from '../../../../test/createRequestFixture';
 import { createTestDatabase } from '../../../../test/createTestDatabase';
 import { createMarkdownBlocks } from './createMarkdownBlocks';
 import { joinBlocks } from './markdownBlocks';
@@ -36,6 +38,15 @@ test('has a heading per treatment and a subheading per request', async () => {
     '## Request to Example Health, submitted Nov 3, 2026',
     '# Wheelchair',
   ]);
+});
+
+test('omits an undone status change', async () => {
+  const fixture = await createRequestFixture();
+  database = fixture.database;
+  await fixture.changeStatus({ status: 'withdrawn' });
+  await database.write((session) => undoLastStatusChange(session, fixture.requestId));
+
+  expect(await exportMarkdown()).not.toContain('Withdrawn');
 });
 
 test('lists the events of a request as dated bullets, oldest first', async () => {

@@ -1,6 +1,7 @@
 import type { Archive, ArchiveRecord } from '@/domain/archive';
 import { getCalendarDate, type Instant } from '@/domain/calendarDate';
 import { groupBy } from '@/domain/groupBy';
+import { isLiveChange } from '@/domain/statusChange';
 
 function createLookup<Item extends ArchiveRecord>(items: Item[], getKey: (item: Item) => string) {
   const itemsByAge = [...items].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
@@ -14,7 +15,10 @@ export function indexArchive(archive: Archive, timeZone: string) {
     timeZone,
     getDate: (instant: Instant) => getCalendarDate(instant, timeZone),
     listRequests: createLookup(archive.requests, ({ treatmentId }) => treatmentId),
-    listStatusChanges: createLookup(archive.statusChanges, ({ requestId }) => requestId),
+    listStatusChanges: createLookup(
+      archive.statusChanges.filter(isLiveChange),
+      ({ requestId }) => requestId,
+    ),
     listDenials: createLookup(archive.denials, ({ requestId }) => requestId),
     listCases: createLookup(archive.cases, ({ requestId }) => requestId),
     /** For a treatment, lists the communications that have no request. */

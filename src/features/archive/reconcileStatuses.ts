@@ -1,0 +1,63 @@
+import { selectFields } from '@/database/archiveTables';
+import type { Session } from '@/database/database';
+import { type ArchiveCollections, type ArchiveRecord, listArchivedFields } from '@/domain/archive';
+import { groupBy } from '@/domain/groupBy';
+
+import type { ParsedArchive } from './incomingRecord';
+import { findLastChange, inferStatusChange } from './inferStatusChange';
+
+type Collections = Pick<ArchiveCollections, 'requests' | 'statusChanges'>;
+
+function createLookup<Item extends { requestId: string }>(items: Item[]) {
+  const groups = groupBy(items, ({ requestId }) => requestId);
+  return (requestId: string) => groups.get(requestId) ?? [];
+}
+
+function selectAll<Name extends keyof Collections>(session: Session, collection: Name) {
+  return selectFields<ArchiveRecord<Name>>(session, collection, listArchivedFields(collection));
+}
+
+function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+/**
+ * Returns the requests and status changes of `writes`, adjusted so that the status of each request
+ * agrees with its merged history.
+ */
+export async function reconcileStatuses(
+  session: Session,
+  { collections }: ParsedArchive,
+  writes: Collections,
+): Promise<Collections> {
+  const localRequests = indexById(await selectAll(session, 'requests'));
+  const localChanges = await selectAll(session, 'statusChanges');
+  const mergedChanges = indexById([...localChanges, ...writes.statusChanges]);
+  const listLocalChanges = createLookup(localChanges);
+  const listMergedChanges = createLookup([...mergedChanges.values()]);
+  const listIncomingChanges = createLookup(collections.statusChanges.map(({ record }) => record));
+  const listIncomingDenials = createLookup(collections.denials.map(({ record }) => record));
+  const requests = indexById(writes.requests);
+  const statusChanges = [...writes.statusChanges];
+
+  for (const { record: incoming } of collections.requests) {
+    const { id } = incoming;
+    const local = localRequests.get(id);
+    const written = requests.get(id);
+    const history = listMergedChanges(id);
+    const incomingChange = findLastChange(listIncomingChanges(id));
+
+    if (written && !incomingChange) {
+      const change = inferStatusChange(written, listIncomingDenials(id), history, session.timeZone);
+      if (change) statusChanges.push(change);
+    } else if (local && incomingChange) {
+      const status = findLastChange(history)?.status;
+      const newerChange = written ? incomingChange : findLastChange(listLocalChanges(id));
+      if (!status || status === newerChange?.status) continue;
+      // The older copy made or undid the last change, so it holds the matching approval period.
+      const { approvedFrom, approvedUntil } = written ? local : incoming;
+      requests.set(id, { ...(written ?? local), status, approvedFrom, approvedUntil });
+    }
+  }
+  return { requests: [...requests.values()], statusChanges };
+}
