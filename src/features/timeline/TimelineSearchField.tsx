@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { strings } from '@/i18n';
 import { SearchField } from '@/ui/SearchField';
@@ -8,16 +8,20 @@ const DEBOUNCE_DELAY_MS = 150;
 /** Holds the typed text itself, so that a keystroke does not render the list. */
 export function TimelineSearchField({ onSearch }: { onSearch: (searchText: string) => void }) {
   const [text, setText] = useState('');
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  useEffect(() => {
-    const timer = setTimeout(() => onSearch(text.trim()), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text, onSearch]);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => onSearch(newText.trim()), DEBOUNCE_DELAY_MS);
+  }
 
   return (
     <SearchField
       value={text}
-      onChangeText={setText}
+      onChangeText={changeText}
       placeholder={strings.timeline.searchPlaceholder}
     />
   );
