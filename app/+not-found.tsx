@@ -1,1 +1,1 @@
-export { UnknownLinkScreen as default } from '@/features/widget/UnknownLinkScreen';
+export { UnknownLinkScreen as default } from '@/features/navigation/UnknownLinkScreen';

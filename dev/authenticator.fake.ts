@@ -3,22 +3,28 @@ import type { Authenticator } from '@/services/authenticator';
 import { createModeControl } from './modeControl';
 
 export function createFakeAuthenticator() {
-  const control = createModeControl(['succeed', 'cancel', 'passcode_only', 'no_passcode', 'error']);
+  const modeControl = createModeControl([
+    'succeed',
+    'cancel',
+    'passcode_only',
+    'no_passcode',
+    'error',
+  ]);
   const promptMessages: string[] = [];
 
   const authenticator: Authenticator = {
     async getEnrolledLevel() {
-      if (control.getMode() === 'no_passcode') return 'none';
-      return control.getMode() === 'passcode_only' ? 'passcode' : 'biometrics';
+      if (modeControl.getMode() === 'no_passcode') return 'none';
+      return modeControl.getMode() === 'passcode_only' ? 'passcode' : 'biometrics';
     },
 
     async authenticate(promptMessage) {
       promptMessages.push(promptMessage);
-      const mode = control.getMode();
+      const mode = modeControl.getMode();
       if (mode === 'error') throw new Error('authenticate failed: mode is "error"');
       return mode === 'succeed' || mode === 'passcode_only';
     },
   };
 
-  return { ...authenticator, ...control, promptMessages };
+  return { ...authenticator, ...modeControl, promptMessages };
 }

@@ -11,7 +11,7 @@ import { createModeControl, type ModeControl } from './modeControl';
 const MODES = ['succeed', 'cancel', 'slow', 'unreachable', 'refuse', 'pending'] as const;
 type BillingMode = (typeof MODES)[number];
 
-const SLOW_DELAY_MILLISECONDS = 3000;
+const SLOW_DELAY_MS = 3000;
 
 const PRODUCTS: Product[] = [
   { id: 'lifetime', displayPrice: '$39.99' },
@@ -43,7 +43,7 @@ export function createFakeBilling(): FakeBilling {
 
   async function simulateLatency(): Promise<void> {
     if (getMode() !== 'slow') return;
-    await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MILLISECONDS));
+    await new Promise((resolve) => setTimeout(resolve, SLOW_DELAY_MS));
   }
 
   async function connectToStore(): Promise<void> {

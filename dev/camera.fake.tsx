@@ -10,12 +10,12 @@ import { SAMPLE_JPEG } from './sampleJpeg';
 
 type FakeCamera = Camera & ModeControl<'granted' | 'denied' | 'unavailable'>;
 
-/** `renderFrame` returns the base64 JPEG that the camera sees before picture `pictureIndex`. */
+/** `renderFrame` returns the base64 JPEG that the preview shows before picture `pictureIndex`. */
 export function createFakeCamera(
   fileStore: FileStore,
   renderFrame: (pictureIndex: number) => string = () => encodeBase64(SAMPLE_JPEG),
 ): FakeCamera {
-  const control = createModeControl(['granted', 'denied', 'unavailable']);
+  const modeControl = createModeControl(['granted', 'denied', 'unavailable']);
   let pictureCount = 0;
   const renderNextFrame = () => renderFrame(pictureCount);
 
@@ -30,7 +30,7 @@ export function createFakeCamera(
     const [frame, setFrame] = useState(renderNextFrame);
 
     useEffect(
-      () => (control.getMode() === 'unavailable' ? onError() : onReady()),
+      () => (modeControl.getMode() === 'unavailable' ? onError() : onReady()),
       [onError, onReady],
     );
     useImperativeHandle(ref, () => ({
@@ -47,9 +47,9 @@ export function createFakeCamera(
   }
 
   return {
-    ...control,
-    hasPermission: async () => control.getMode() !== 'denied',
-    requestPermission: async () => control.getMode() !== 'denied',
+    ...modeControl,
+    hasPermission: async () => modeControl.getMode() !== 'denied',
+    requestPermission: async () => modeControl.getMode() !== 'denied',
     Preview: FakeCameraPreview,
   };
 }

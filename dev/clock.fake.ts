@@ -6,7 +6,7 @@ export interface FakeClock extends Clock {
   advanceBy(milliseconds: number): void;
 }
 
-/** A clock that moves only when told to. */
+/** The time changes only through `setNow` and `advanceBy`. */
 export function createFakeClock(
   initialNow: string | Date = '2027-01-11T15:00:00.000Z',
   initialTimeZone = 'America/New_York',

@@ -33,7 +33,7 @@ function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
 }
 
 export function createFakeFileStore(files: FileTable = new Map()): FakeFileStore {
-  const control = createModeControl(['available', 'full']);
+  const modeControl = createModeControl(['available', 'full']);
   let temporaryFileCount = 0;
 
   const listUris = (prefix: string) => [...files.keys()].filter((uri) => uri.startsWith(prefix));
@@ -45,7 +45,7 @@ export function createFakeFileStore(files: FileTable = new Map()): FakeFileStore
   }
 
   function assertFreeSpace(uri: string): void {
-    if (control.getMode() !== 'full') return;
+    if (modeControl.getMode() !== 'full') return;
     files.set(uri, new Uint8Array());
     throw new Error(`No space left on device for uri "${uri}"`);
   }
@@ -56,7 +56,7 @@ export function createFakeFileStore(files: FileTable = new Map()): FakeFileStore
   }
 
   return {
-    ...control,
+    ...modeControl,
     listCached: () => listUris(CACHE_URI),
     getStoredUri: (localPath) => STORED_DIRECTORY_URI + requirePathSegment(localPath),
     createTemporaryUri(fileName) {
@@ -64,7 +64,7 @@ export function createFakeFileStore(files: FileTable = new Map()): FakeFileStore
       return `${CACHE_URI}${temporaryFileCount}/${requirePathSegment(fileName)}`;
     },
     getSize: async (uri) => files.get(uri)?.length ?? null,
-    getFreeByteCount: async () => (control.getMode() === 'full' ? 0 : FREE_BYTE_COUNT),
+    getFreeByteCount: async () => (modeControl.getMode() === 'full' ? 0 : FREE_BYTE_COUNT),
     readBytes: async (uri) => readFile(uri).slice(),
     readText: async (uri) => new TextDecoder().decode(readFile(uri)),
     readBase64: async (uri) => encodeBase64(readFile(uri)),

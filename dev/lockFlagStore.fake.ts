@@ -4,19 +4,21 @@ import { createModeControl } from './modeControl';
 
 /** The flag is the mode, so that the dev panel shows it and keeps it across a reload. */
 export function createFakeLockFlagStore() {
-  const control = createModeControl(['off', 'on', 'unreadable', 'read_only']);
+  const modeControl = createModeControl(['off', 'on', 'unreadable', 'read_only']);
 
   const lockFlagStore: LockFlagStore = {
     async read() {
-      if (control.getMode() === 'unreadable') throw new Error('read failed: mode is "unreadable"');
-      return control.getMode() === 'on';
+      if (modeControl.getMode() === 'unreadable')
+        throw new Error('read failed: mode is "unreadable"');
+      return modeControl.getMode() === 'on';
     },
 
     async write(isLockEnabled) {
-      if (control.getMode() === 'read_only') throw new Error('write failed: mode is "read_only"');
-      control.setMode(isLockEnabled ? 'on' : 'off');
+      if (modeControl.getMode() === 'read_only')
+        throw new Error('write failed: mode is "read_only"');
+      modeControl.setMode(isLockEnabled ? 'on' : 'off');
     },
   };
 
-  return { ...lockFlagStore, ...control };
+  return { ...lockFlagStore, ...modeControl };
 }

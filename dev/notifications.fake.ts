@@ -15,14 +15,14 @@ type Mode = 'allow' | 'refuse' | 'granted' | 'failing';
 export interface FakeNotifications extends Notifications, ModeControl<Mode> {
   /** Ordered by `fireAt`. */
   getScheduled(): LocalNotification[];
-  getOpenSettingsCount(): number;
+  getSettingsOpenCount(): number;
   pressNotification(path: string): void;
 }
 
 export function createFakeNotifications(): FakeNotifications {
   const scheduledById = new Map<string, LocalNotification>();
   const modeControl = createModeControl<Mode>(['allow', 'refuse', 'granted', 'failing']);
-  let openSettingsCount = 0;
+  let settingsOpenCount = 0;
   let pressListener: NotificationPressListener | null = null;
   let pendingPath: string | null = null;
 
@@ -32,7 +32,7 @@ export function createFakeNotifications(): FakeNotifications {
     ...modeControl,
     getScheduled: () =>
       [...scheduledById.values()].sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime()),
-    getOpenSettingsCount: () => openSettingsCount,
+    getSettingsOpenCount: () => settingsOpenCount,
     pressNotification(path) {
       if (pressListener) pressListener(path);
       else pendingPath = path;
@@ -44,7 +44,7 @@ export function createFakeNotifications(): FakeNotifications {
       return isGranted();
     },
     async openSettings() {
-      openSettingsCount += 1;
+      settingsOpenCount += 1;
     },
     listScheduledIds: async () => [...scheduledById.keys()],
     async schedule(notification) {

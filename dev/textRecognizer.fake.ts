@@ -7,13 +7,13 @@ type FakeTextRecognizer = TextRecognizer & ModeControl<'succeed' | 'fail'>;
 
 /** Ignores the image, and resolves the next page of the sample letter at each call. */
 export function createFakeTextRecognizer(): FakeTextRecognizer {
-  const control = createModeControl(['succeed', 'fail']);
+  const modeControl = createModeControl(['succeed', 'fail']);
   let callCount = 0;
 
   return {
-    ...control,
+    ...modeControl,
     async recognize(imageUri) {
-      if (control.getMode() === 'fail')
+      if (modeControl.getMode() === 'fail')
         throw new Error(`Text recognition failed for imageUri "${imageUri}"`);
       const page = getSampleLetterPage(callCount++);
       return [...SAMPLE_LETTERHEAD, page.heading, ...page.paragraphs].join('\n');

@@ -55,7 +55,7 @@ function renderLetterPhoto(pageIndex: number): string {
   return encodeCanvas(context.canvas, 'image/jpeg');
 }
 
-/** A camera that sees the next page of the sample letter on a table. */
+/** A camera whose frames show the pages of the sample letter in order. */
 export function createBrowserCamera(fileStore: FileStore) {
   return createFakeCamera(fileStore, renderLetterPhoto);
 }

@@ -1,5 +1,7 @@
 import type { PageLayout } from '@/services/pdfPrinter';
 
+import { createCanvasContext } from './canvas';
+
 const CSS_PIXELS_PER_POINT = 96 / 72;
 const CANVAS_PIXELS_PER_POINT = 2;
 
@@ -34,11 +36,10 @@ async function captureViewport(source: Document, width: number, height: number) 
 }
 
 function drawPage(content: HTMLImageElement, { width, height, margins }: PageLayout): string {
-  const canvas = document.createElement('canvas');
-  canvas.width = width * CANVAS_PIXELS_PER_POINT;
-  canvas.height = height * CANVAS_PIXELS_PER_POINT;
-  const context = canvas.getContext('2d');
-  if (!context) throw new Error('The canvas has no 2d context');
+  const context = createCanvasContext({
+    width: width * CANVAS_PIXELS_PER_POINT,
+    height: height * CANVAS_PIXELS_PER_POINT,
+  });
   context.scale(CANVAS_PIXELS_PER_POINT, CANVAS_PIXELS_PER_POINT);
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
@@ -49,7 +50,7 @@ function drawPage(content: HTMLImageElement, { width, height, margins }: PageLay
     content.width / CSS_PIXELS_PER_POINT,
     content.height / CSS_PIXELS_PER_POINT,
   );
-  return canvas.toDataURL('image/jpeg', 0.85);
+  return context.canvas.toDataURL('image/jpeg', 0.85);
 }
 
 /** Resolves with one JPEG data URI for each printed page of `html`. */

@@ -2,6 +2,8 @@
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import { createCanvasContext } from './canvas';
+
 const PAGE_WIDTH_PIXELS = 1100;
 
 export interface PageImage {
@@ -18,14 +20,10 @@ export async function rasterizePdf(bytes: Uint8Array): Promise<PageImage[]> {
       const page = await pdf.getPage(pageNumber);
       const scale = PAGE_WIDTH_PIXELS / page.getViewport({ scale: 1 }).width;
       const viewport = page.getViewport({ scale });
-      const canvas = document.createElement('canvas');
-      canvas.width = viewport.width;
-      canvas.height = viewport.height;
-      const canvasContext = canvas.getContext('2d');
-      if (!canvasContext) throw new Error('The canvas has no 2d context');
+      const canvasContext = createCanvasContext(viewport);
       await page.render({ canvasContext, viewport }).promise;
       images.push({
-        dataUri: canvas.toDataURL('image/jpeg', 0.9),
+        dataUri: canvasContext.canvas.toDataURL('image/jpeg', 0.9),
         aspectRatio: viewport.width / viewport.height,
       });
     }

@@ -1,4 +1,4 @@
 import type { Widget } from '@/services/widget';
 
-/** Implemented in `widget.ios.ts` and `widget.android.ts`. */
-export declare function createWidget(): Widget;
+/** Implemented by `widget.ios.ts` and `widget.android.ts`. */
+export function createWidget(): Widget;

@@ -6,6 +6,7 @@ import type { KeyValueStore } from './keyValueStore';
 const SETTINGS_KEY = 'settings';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
 
 // The lock flag is not here: it lives in `LockFlagStore` only.
 const settingsSchema = z.object({

@@ -36,7 +36,7 @@ export function DamagedDatabaseScreen({ onRetry }: { onRetry: () => void }) {
       footer={
         <>
           <Button label={text.action} onPress={startNewDatabase} />
-          <Button label={strings.startup.retry} variant="secondary" onPress={onRetry} />
+          <Button label={strings.ui.retry} variant="secondary" onPress={onRetry} />
         </>
       }
     >

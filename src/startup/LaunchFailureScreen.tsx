@@ -24,7 +24,7 @@ export function LaunchFailureScreen({ error, onRetry }: Props) {
     );
   }
   return (
-    <Screen footer={<Button label={strings.startup.retry} onPress={onRetry} />}>
+    <Screen footer={<Button label={strings.ui.retry} onPress={onRetry} />}>
       <EmptyState icon={TriangleAlert} tone="warning" {...strings.startup.openFailed} />
     </Screen>
   );

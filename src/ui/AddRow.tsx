@@ -13,7 +13,7 @@ interface Props {
   icon?: IconComponent;
 }
 
-/** What an empty section collapses to. */
+/** Replaces an empty section. */
 export function AddRow({ label, onPress, icon }: Props) {
   const colors = useColors();
 

@@ -6,19 +6,16 @@ import { spacing } from './tokens';
 interface Props {
   label: string;
   value: string | null | undefined;
-  isMono?: boolean;
 }
 
 /** Renders nothing when `value` is empty. */
-export function DetailRow({ label, value, isMono = false }: Props) {
+export function DetailRow({ label, value }: Props) {
   if (!value) return null;
 
   return (
     <View accessible style={styles.row}>
       <Text variant="caption">{label}</Text>
-      <Text variant={isMono ? 'mono' : 'body'} selectable>
-        {value}
-      </Text>
+      <Text selectable>{value}</Text>
     </View>
   );
 }

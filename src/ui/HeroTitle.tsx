@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { spacing } from './tokens';
 
-/** A longer title is set smaller, so that it leaves room for the content. */
+/** A longer title is set smaller, so that it leaves space for the content. */
 const LONG_TITLE_LENGTH = 28;
 
 interface Props {

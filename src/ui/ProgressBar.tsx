@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '@/domain/imageGeometry';
+
 import { useColors } from './ThemeProvider';
 import { radius } from './tokens';
 
 /** `progress` is a fraction from 0 to 1. */
 export function ProgressBar({ progress, label }: { progress: number; label: string }) {
   const colors = useColors();
-  const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
 
   return (
     <View

@@ -5,7 +5,7 @@ import { NavigationButton, type NavigationButtonProps } from './NavigationButton
 import { Text } from './Text';
 import { spacing } from './tokens';
 
-// The header does not scroll, so its already large title must leave room for the content.
+// The header does not scroll, so its already large title must leave space for the content.
 const MAX_TITLE_SCALE = 1.4;
 
 interface Props extends NavigationButtonProps {

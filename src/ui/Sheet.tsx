@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useModalRegistration } from './ModalCountProvider';
 import { SHEET_ANIMATION_MS, SheetPanel } from './SheetPanel';
+import { useAndroidBackButton } from './useAndroidBackButton';
 
 export interface SheetProps {
   title: string;
@@ -24,22 +25,15 @@ export function Sheet({ onClosed, ...panelProps }: Props) {
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
   useModalRegistration(isOpen);
+  useAndroidBackButton(onClose, isOpen);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
   const handleClosed = useEffectEvent(() => {
     setIsMounted(false);
     onClosed?.();
   });
 
   useEffect(() => {
-    if (!isOpen) return;
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
+    if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
 
   // A timer, because the library omits its callback when an animation is interrupted.

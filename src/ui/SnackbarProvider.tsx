@@ -20,7 +20,7 @@ const SnackbarContext = createContext<((options: SnackbarOptions) => void) | nul
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const [snackbar, setSnackbar] = useState<(SnackbarOptions & { id: number }) | null>(null);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  // Clears the tab bar or a screen's footer, which have the same height.
+  // Above the tab bar or a screen's footer, which have the same height.
   const paddingBottom = useTabBarInset() - spacing.md + keyboardHeight;
 
   const showSnackbar = useCallback((options: SnackbarOptions) => {

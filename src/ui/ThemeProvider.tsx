@@ -3,11 +3,11 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { Appearance } from '@/services/settings';
+
 import { createPaperTheme } from './createPaperTheme';
 import { paperSettings } from './paperSettings';
 import { darkColors, getHeaderColors, lightColors } from './tokens';
-
-export type Appearance = 'system' | 'light' | 'dark';
 
 const lightTheme = { isDark: false, colors: lightColors };
 const darkTheme = { isDark: true, colors: darkColors };

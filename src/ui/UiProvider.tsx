@@ -8,8 +8,10 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import type { Appearance } from '@/services/settings';
+
 import { OverlayHost } from './OverlayHost';
-import { ThemeProvider, type Appearance } from './ThemeProvider';
+import { ThemeProvider } from './ThemeProvider';
 
 /** Overlays render in a portal: the contexts that they read must be above their `OverlayHost`. */
 export function UiProvider({

@@ -9,7 +9,7 @@ export const ScrollIntoViewContext = createContext<((view: View) => void) | null
 /** A form provides its submit count, so that each submit shows an unchanged error again. */
 export const SubmitCountContext = createContext(0);
 
-/** The scroll view's side. Of the views that ask within one frame, the first is shown. */
+/** Used by the scroll view. Only the first `scrollIntoView` call of a frame takes effect. */
 export function useScrollIntoViewHost(
   scrollViewRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>,
   contentRef: RefObject<View | null>,

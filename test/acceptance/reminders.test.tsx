@@ -62,7 +62,7 @@ test('the permission banner leads to device settings', async () => {
 
   await pressButton('Open device settings');
 
-  expect(app.notifications.getOpenSettingsCount()).toBe(1);
+  expect(app.notifications.getSettingsOpenCount()).toBe(1);
 });
 
 test('a lead time that has passed is disabled, with the reason', async () => {

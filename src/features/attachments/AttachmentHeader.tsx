@@ -34,7 +34,9 @@ export function AttachmentHeader({ attachment }: { attachment: AttachmentSummary
         eyebrow={describeAttachment(attachment)}
         title={getDisplayName(attachment.fileName)}
         onBack={navigateBack}
-        actions={<IconButton icon={Ellipsis} label={text.more} onPress={menu.open} />}
+        actions={
+          <IconButton icon={Ellipsis} label={strings.common.moreActions} onPress={menu.open} />
+        }
       />
       <ActionSheet
         title={text.title}
@@ -42,7 +44,12 @@ export function AttachmentHeader({ attachment }: { attachment: AttachmentSummary
         onClose={menu.close}
         actions={[
           { label: text.rename, icon: Pencil, onPress: renameSheet.open },
-          { label: text.delete, icon: Trash, isDestructive: true, onPress: deleteAttachment },
+          {
+            label: strings.common.delete,
+            icon: Trash,
+            isDestructive: true,
+            onPress: deleteAttachment,
+          },
         ]}
       />
       <Sheet title={text.rename} isOpen={renameSheet.isOpen} onClose={renameSheet.close}>

@@ -7,8 +7,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { strings } from '@/i18n';
 import { IconButton } from '@/ui/IconButton';
 import { spacing } from '@/ui/tokens';
+import { useLayoutSize } from '@/ui/useLayoutSize';
 
-import { useLayoutSize } from './useLayoutSize';
 import { ViewerFrame, type ViewerProps } from './ViewerFrame';
 import { NO_ZOOM, panZoom, scaleZoom } from './zoomGeometry';
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/ui/ListRow';
 import { openScan } from './attachmentRoutes';
 import { Thumbnail } from './Thumbnail';
 
-/** Leads back to the pages of a scan that was interrupted. */
+/** Opens the pages of a scan that was interrupted. */
 export function UnsavedScanRow({
   target,
   pageCount,

@@ -8,7 +8,7 @@ import { removeStoredFiles } from './runWithFileCleanup';
 type RecognitionDependencies = Pick<Dependencies, 'database' | 'fileStore' | 'textRecognizer'>;
 
 // Overlapping runs would read the same images, and one would remove them under the other.
-const runQueue = new Mutex();
+const recognitionMutex = new Mutex();
 
 async function recognizeImages(
   { fileStore, textRecognizer }: RecognitionDependencies,
@@ -27,7 +27,7 @@ async function recognizeImages(
 /** Fills the search text of scans and images. A job that is interrupted stays pending. */
 export function recognizePendingText(dependencies: RecognitionDependencies): Promise<void> {
   const { database, fileStore } = dependencies;
-  return runQueue.runExclusive(async () => {
+  return recognitionMutex.runExclusive(async () => {
     for (const { attachmentId, imagePaths } of await database.read(listRecognitionJobs)) {
       const text = await recognizeImages(dependencies, imagePaths);
       const releasedPaths = await database.write((session) =>

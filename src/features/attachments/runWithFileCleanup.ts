@@ -25,7 +25,7 @@ export function removeStoredFiles(
   );
 }
 
-// The platforms have no common error code for a full disk, so the free space tells.
+// The platforms have no common error code for a full disk, so it is inferred from the free space.
 async function isDiskFull(fileStore: FileStore): Promise<boolean> {
   const freeByteCount = await fileStore.getFreeByteCount().catch(() => Infinity);
   return freeByteCount < MAX_ATTACHMENT_BYTES;
@@ -38,15 +38,15 @@ export async function runWithFileCleanup<Result>(
 ): Promise<Result> {
   const temporaryUris: string[] = [];
   const uncommittedUris: string[] = [];
-  const registerIn = (uris: string[]) => (uri: string) => {
+  const createRegisterFunction = (uris: string[]) => (uri: string) => {
     uris.push(uri);
     return uri;
   };
 
   try {
     return await operation({
-      always: registerIn(temporaryUris),
-      onFailure: registerIn(uncommittedUris),
+      always: createRegisterFunction(temporaryUris),
+      onFailure: createRegisterFunction(uncommittedUris),
     });
   } catch (error) {
     const isRefusal = error instanceof AttachmentError && error.cause === undefined;

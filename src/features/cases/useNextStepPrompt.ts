@@ -5,7 +5,7 @@ import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 
 import type { NextStepLink } from './nextStepLink';
 
-/** The dialog outlives the form that opens it, so it can be shown while that form closes. */
+/** The dialog belongs to the overlay host, so it stays open after the form unmounts. */
 export function useNextStepPrompt() {
   const confirm = useConfirmationDialog();
 

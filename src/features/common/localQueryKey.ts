@@ -1,2 +1,2 @@
-/** The root key of every query of on-device state. Each successful mutation invalidates it. */
+/** The root key of every query of on-device state. Each settled mutation invalidates it. */
 export const LOCAL_QUERY_KEY = 'local';

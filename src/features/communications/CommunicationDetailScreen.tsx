@@ -28,8 +28,9 @@ import { Text } from '@/ui/Text';
 import { useDisclosure } from '@/ui/useDisclosure';
 
 import { getCommunicationTitle, getRequestLabel } from './communicationPresentation';
+import { CompletedFollowUpBanner } from './CompletedFollowUpBanner';
+import { CompleteFollowUpButton } from './CompleteFollowUpButton';
 import { DialBanner } from './DialBanner';
-import { CompletedFollowUpBanner, CompleteFollowUpButton } from './followUpControls';
 
 const text = strings.communications;
 

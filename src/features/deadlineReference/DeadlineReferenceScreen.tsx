@@ -19,7 +19,7 @@ import { SelectField } from '@/ui/SelectField';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
-import { ReferenceCard } from './ReferenceCard';
+import { ReferenceEntryCard } from './ReferenceEntryCard';
 import { listReferenceSections, REFERENCE_AS_OF } from './referenceEntries';
 
 const text = strings.deadlineReference;
@@ -95,7 +95,7 @@ export function DeadlineReferenceScreen({ initialPlanType }: { initialPlanType?:
         )}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <ReferenceCard entry={item} />
+            <ReferenceEntryCard entry={item} />
           </View>
         )}
         ListEmptyComponent={<EmptyState icon={SearchX} {...text.noResults} action={emptyAction} />}

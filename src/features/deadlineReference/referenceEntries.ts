@@ -19,7 +19,7 @@ export interface ReferenceEntry {
   sourceLabel: string;
 }
 
-export interface ReferenceSection {
+export interface ReferenceEntrySection {
   planType: PlanType;
   actor: Actor;
   entries: ReferenceEntry[];
@@ -29,11 +29,11 @@ export const REFERENCE_AS_OF: CalendarDate = deadlineReference.asOf;
 // JSON imports widen enums to `string`. A test checks the values.
 export const REFERENCE_ENTRIES = deadlineReference.entries as ReferenceEntry[];
 
-/** Needs every word of `searchText`, in any order. A null `selectedPlanType` means all of them. */
+/** Matches every word of `searchText`, in any order. A null `selectedPlanType` means all of them. */
 export function listReferenceSections(
   selectedPlanType: PlanType | null,
   searchText: string,
-): ReferenceSection[] {
+): ReferenceEntrySection[] {
   const words = normalizeSearchText(searchText).split(/\s+/);
 
   function matchesSearch(entry: ReferenceEntry, planType: PlanType): boolean {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { OpenDeadline } from '@/domain/deadline';
 import { getDeadlineTone } from '@/domain/deadlineTone';
 import type { Owner } from '@/domain/record';
+import { getDeadlineKey } from '@/domain/reminder';
 import { useToday } from '@/features/common/useToday';
 import { ReminderButton } from '@/features/reminders/ReminderButton';
 import { strings } from '@/i18n';
@@ -15,7 +16,7 @@ import type { Action } from '@/ui/TextLink';
 import { spacing } from '@/ui/tokens';
 
 import { DeadlineLoadError } from './DeadlineLoadError';
-import { getDeadlineKey, getDueDateLine } from './deadlinePresentation';
+import { getDueDateLine } from './deadlinePresentation';
 import { useOpenDeadlines } from './useOpenDeadlines';
 
 /** A deadline is closed on the screen of its case or communication, so the request links there. */

@@ -6,6 +6,7 @@ import { useRef } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { OpenDeadline } from '@/domain/deadline';
+import { getDeadlineKey } from '@/domain/reminder';
 import { useToday } from '@/features/common/useToday';
 import { strings } from '@/i18n';
 import { EmptyState } from '@/ui/EmptyState';
@@ -20,7 +21,6 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { spacing } from '@/ui/tokens';
 import { useTabBarInset } from '@/ui/useTabBarInset';
 
-import { getDeadlineKey } from './deadlinePresentation';
 import { DeadlineRow } from './DeadlineRow';
 import { groupDeadlines } from './groupDeadlines';
 import { useOpenDeadlines } from './useOpenDeadlines';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { OpenDeadline } from '@/domain/deadline';
+import { getDeadlineKey } from '@/domain/reminder';
 import { useToday } from '@/features/common/useToday';
 import { strings } from '@/i18n';
 import { Card } from '@/ui/Card';
@@ -11,7 +12,6 @@ import { spacing } from '@/ui/tokens';
 
 import { DeadlineCard, OverdueCard } from './DeadlineCards';
 import { DeadlineLoadError } from './DeadlineLoadError';
-import { getDeadlineKey } from './deadlinePresentation';
 import { selectUpcomingDeadlines, UPCOMING_DAY_COUNT } from './groupDeadlines';
 import type { useOpenDeadlines } from './useOpenDeadlines';
 

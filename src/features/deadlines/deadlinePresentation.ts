@@ -5,10 +5,6 @@ import { formatWeekdayDate } from '@/i18n/formatDate';
 import { getDaysLeftLabel, getDeadlineTitle } from '@/i18n/formatDeadline';
 import { joinDetails } from '@/i18n/joinDetails';
 
-export function getDeadlineKey({ kind, ownerId }: OpenDeadline): string {
-  return `${kind}:${ownerId}`;
-}
-
 /** "Saturday, January 16", after the type of the case if the deadline has one. */
 export function getDueDateLine({ caseType, dueOn }: OpenDeadline, today: CalendarDate): string {
   return joinDetails(

@@ -5,7 +5,7 @@ import { strings } from '@/i18n';
 type DaysLeft = Pick<OpenDeadline, 'daysLeft'>;
 
 export const UPCOMING_DAY_COUNT = 60;
-const MAXIMUM_OVERDUE_CARD_COUNT = 2;
+const MAX_OVERDUE_CARD_COUNT = 2;
 
 const GROUP_TONES = ['error', 'warning', 'neutral'] as const;
 
@@ -18,13 +18,13 @@ export function groupDeadlines<Deadline extends DaysLeft>(deadlines: Deadline[])
   })).filter(({ data }) => data.length > 0);
 }
 
-/** Home shows `collapsed` as one card, so that old deadlines do not hide tomorrow's. */
+/** The Timeline shows `collapsed` as one card, so that upcoming deadlines stay visible. */
 export function selectUpcomingDeadlines<Deadline extends DaysLeft>(deadlines: Deadline[]) {
   const overdue = deadlines.filter(({ daysLeft }) => daysLeft < 0);
   const upcoming = deadlines.filter(
     ({ daysLeft }) => daysLeft >= 0 && daysLeft <= UPCOMING_DAY_COUNT,
   );
-  return overdue.length > MAXIMUM_OVERDUE_CARD_COUNT
+  return overdue.length > MAX_OVERDUE_CARD_COUNT
     ? { collapsed: overdue, listed: upcoming }
     : { collapsed: [], listed: [...overdue, ...upcoming] };
 }

@@ -13,7 +13,7 @@ import { useRestoreBatch } from './useRestoreBatch';
 
 export function DeletedBatchList({ batches }: { batches: DeletedBatch[] }) {
   const restoreBatch = useRestoreBatch(batches);
-  const { purgeOne, purgeAll } = usePurgeBatches(batches);
+  const { purgeBatch, purgeAllBatches } = usePurgeBatches(batches);
   const paddingBottom = useBottomInset();
 
   return (
@@ -24,7 +24,7 @@ export function DeletedBatchList({ batches }: { batches: DeletedBatch[] }) {
         <DeletedBatchCard
           batch={item}
           onRestore={() => restoreBatch(item)}
-          onPurge={() => purgeOne(item)}
+          onPurge={() => purgeBatch(item)}
         />
       )}
       ListHeaderComponent={
@@ -35,7 +35,7 @@ export function DeletedBatchList({ batches }: { batches: DeletedBatch[] }) {
           <Button
             label={strings.deletion.purge.allAction}
             variant="destructive"
-            onPress={purgeAll}
+            onPress={purgeAllBatches}
             style={styles.purgeAllButton}
           />
         ) : null

@@ -12,7 +12,7 @@ export function usePurgeBatches(batches: DeletedBatch[]) {
   const text = strings.deletion.purge;
   const { confirmPurge } = useConfirmedPurge(text.done);
 
-  function purgeOne(batch: DeletedBatch): Promise<void> {
+  function purgeBatch(batch: DeletedBatch): Promise<void> {
     const childCount = listChildBatches(batch, batches).length;
     const question = {
       title: text.title(batch.root.recordType),
@@ -22,7 +22,7 @@ export function usePurgeBatches(batches: DeletedBatch[]) {
     return confirmPurge(question, () => purgeBatches(dependencies, [batch.id]));
   }
 
-  function purgeAll(): Promise<void> {
+  function purgeAllBatches(): Promise<void> {
     const batchIds = batches.map(({ id }) => id);
     const question = {
       title: text.allTitle,
@@ -32,5 +32,5 @@ export function usePurgeBatches(batches: DeletedBatch[]) {
     return confirmPurge(question, () => purgeBatches(dependencies, batchIds));
   }
 
-  return { purgeOne, purgeAll };
+  return { purgeBatch, purgeAllBatches };
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/i18n';
@@ -9,22 +9,11 @@ import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { HeaderThemeProvider, useColors } from '@/ui/ThemeProvider';
 import { spacing } from '@/ui/tokens';
+import { useAndroidBackButton } from '@/ui/useAndroidBackButton';
 
 import { LockEmblem } from './LockEmblem';
 import type { LockedStatus } from './lockStore';
 import { useLock } from './LockStoreContext';
-
-/** Android's back button leaves the app, and does not navigate the screens under the lock. */
-function useBackButtonToExit() {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-}
 
 export function LockScreen({ status }: { status: LockedStatus }) {
   const colors = useColors();
@@ -41,7 +30,8 @@ export function LockScreen({ status }: { status: LockedStatus }) {
     passcodeRemoved: () => disableLock.mutate(),
   };
 
-  useBackButtonToExit();
+  // The back button must not navigate the screens under the lock.
+  useAndroidBackButton(() => BackHandler.exitApp());
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -62,7 +52,7 @@ export function LockScreen({ status }: { status: LockedStatus }) {
       <HeaderThemeProvider>
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
           <Text variant="bodyStrong" color="primary">
-            {strings.lock.appName}
+            {strings.common.appName}
           </Text>
           <View style={styles.explanation}>
             <LockEmblem />

@@ -7,6 +7,6 @@ export const LockStoreContext = createContext<LockStore | null>(null);
 
 export function useLock() {
   const lockStore = use(LockStoreContext);
-  if (!lockStore) throw new Error('useLock must be called inside LockGate');
+  if (!lockStore) throw new Error('useLock requires a LockGate ancestor');
   return useStore(lockStore);
 }

@@ -25,7 +25,7 @@ function createLock(flagMode: FlagMode, authenticatorMode: AuthenticatorMode = '
     ...services,
     getState,
     getPromptCount: () => services.authenticator.promptMessages.length,
-    async leaveFor(seconds: number, state: 'background' | 'inactive' = 'background') {
+    async leaveApp(seconds: number, state: 'background' | 'inactive' = 'background') {
       services.appLifecycle.setState(state);
       services.clock.advanceBy(seconds * 1000);
       services.appLifecycle.setState('active');
@@ -77,7 +77,7 @@ describe('on return from the background', () => {
     const lock = await launchLock('on');
     lock.authenticator.setMode('cancel');
 
-    await lock.leaveFor(seconds);
+    await lock.leaveApp(seconds);
 
     expect(lock.getState().status).toBe(expected);
   });
@@ -85,7 +85,7 @@ describe('on return from the background', () => {
   test('does not prompt when the lock is off', async () => {
     const lock = await launchLock('off');
 
-    await lock.leaveFor(600);
+    await lock.leaveApp(600);
 
     expect(lock.getPromptCount()).toBe(0);
   });
@@ -93,7 +93,7 @@ describe('on return from the background', () => {
   test('does not count time under a system dialog', async () => {
     const lock = await launchLock('on');
 
-    await lock.leaveFor(600, 'inactive');
+    await lock.leaveApp(600, 'inactive');
 
     expect(lock.getPromptCount()).toBe(1);
   });
@@ -101,8 +101,8 @@ describe('on return from the background', () => {
   test('does not add separate absences together', async () => {
     const lock = await launchLock('on');
 
-    await lock.leaveFor(40);
-    await lock.leaveFor(40);
+    await lock.leaveApp(40);
+    await lock.leaveApp(40);
 
     expect(lock.getPromptCount()).toBe(1);
   });
@@ -122,7 +122,7 @@ describe('the prompt', () => {
   test('does not reappear by itself after a cancel', async () => {
     const lock = await launchLock('on', 'cancel');
 
-    await lock.leaveFor(1);
+    await lock.leaveApp(1);
 
     expect(lock.getPromptCount()).toBe(1);
   });

@@ -43,7 +43,7 @@ export function createLockStore(services: LockServices) {
 
   async function authenticate(promptMessage: string) {
     const isAuthenticated = await authenticator.authenticate(promptMessage);
-    // Android's passcode screen puts the app in the background. That time is not time away.
+    // Android's passcode screen puts the app in the background. The timeout excludes that time.
     if (backgroundStartTime !== null && isAuthenticated) {
       backgroundStartTime = clock.getNow().getTime();
     }
@@ -67,7 +67,7 @@ export function createLockStore(services: LockServices) {
       await get().unlock();
     }
 
-    function lock() {
+    function lockApp() {
       set({ status: 'locked' });
       isPromptPending = true;
     }
@@ -86,7 +86,7 @@ export function createLockStore(services: LockServices) {
           return;
         }
         set({ isAppActive: appLifecycle.getState() === 'active' });
-        if (get().isEnabled) lock();
+        if (get().isEnabled) lockApp();
         else set({ status: 'unlocked' });
         await promptIfPending();
       },
@@ -117,7 +117,7 @@ export function createLockStore(services: LockServices) {
       handleLifecycleChange(lifecycleState) {
         if (lifecycleState === 'background') backgroundStartTime ??= clock.getNow().getTime();
         if (lifecycleState === 'active') {
-          if (get().isEnabled && hasBackgroundTimedOut()) lock();
+          if (get().isEnabled && hasBackgroundTimedOut()) lockApp();
           backgroundStartTime = null;
         }
         set({ isAppActive: lifecycleState === 'active' });

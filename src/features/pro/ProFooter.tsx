@@ -21,7 +21,7 @@ function MainButton({ plans, checkout, exitAction }: Props) {
   if (plans.isUnreachable) return <Button label={strings.ui.retry} onPress={plans.retry} />;
 
   const product = plans.selectedProduct;
-  // The label repeats the price, because on a small screen the plans are below the fold.
+  // The label repeats the price, because a small screen shows the plans only after scrolling.
   const purchaseLabel = product
     ? strings.pro.products[product.id].action(product.displayPrice)
     : strings.pro.purchaseWithoutPrice;

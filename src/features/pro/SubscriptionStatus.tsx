@@ -8,7 +8,7 @@ import { RowGroup } from '@/ui/RowGroup';
 import { useOpenSubscriptionSettings } from './useOpenSubscriptionSettings';
 import type { ProState } from './useProState';
 
-/** The way to cancel Monthly. Renders nothing for a user who has no subscription. */
+/** Links to the store page that cancels Monthly. Renders nothing for a user who has no subscription. */
 export function SubscriptionStatus({ status, isRenewing }: ProState) {
   const openSubscriptionSettings = useOpenSubscriptionSettings();
   const text = strings.pro.subscription;

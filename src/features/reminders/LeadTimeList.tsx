@@ -14,7 +14,7 @@ import { ListRow } from '@/ui/ListRow';
 import { RowGroup } from '@/ui/RowGroup';
 
 import { formatFireTime } from './formatReminder';
-import { useAddReminder, useRemoveReminder } from './useReminders';
+import { useAddReminder, useRemoveReminder } from './reminderQueries';
 
 interface Props {
   deadline: OpenDeadline;

@@ -13,8 +13,8 @@ import { useDisclosure } from '@/ui/useDisclosure';
 
 import { filterReminders } from './filterReminders';
 import { formatDeadlineLabel } from './formatReminder';
+import { useReminderOverview } from './reminderQueries';
 import { ReminderSheet } from './ReminderSheet';
-import { useReminderOverview } from './useReminders';
 
 const APPEARANCES = {
   none: { icon: BellPlus, formatLabel: strings.reminders.setReminderFor },

@@ -5,7 +5,7 @@ import { useServices } from '@/services/ServicesContext';
 import { Banner } from '@/ui/Banner';
 
 import type { ReminderProblem } from './loadReminderOverview';
-import { useSetRemindersEnabled } from './useReminders';
+import { useSetRemindersEnabled } from './reminderQueries';
 
 export function ReminderProblemBanner({ problem }: { problem: ReminderProblem }) {
   const { notifications } = useServices();

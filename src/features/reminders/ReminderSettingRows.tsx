@@ -8,8 +8,8 @@ import { ListRow } from '@/ui/ListRow';
 import { spacing } from '@/ui/tokens';
 
 import type { ReminderOverview } from './loadReminderOverview';
+import { useReminderOverview } from './reminderQueries';
 import { RemindersSwitchRow } from './RemindersSwitchRow';
-import { useReminderOverview } from './useReminders';
 
 function describeOverview({ reminders, problem }: ReminderOverview): string {
   return problem

@@ -16,7 +16,7 @@ import { filterReminders } from './filterReminders';
 import { formatDeadlineLabel } from './formatReminder';
 import { LeadTimeList } from './LeadTimeList';
 import { ReminderProblemBanner } from './ReminderProblemBanner';
-import { useReminderOverview } from './useReminders';
+import { useReminderOverview } from './reminderQueries';
 
 interface Props {
   deadlines: OpenDeadline[];
@@ -29,7 +29,7 @@ export function ReminderSheet({ deadlines, isOpen, onClose }: Props) {
   return (
     <Sheet title={strings.reminders.setReminder} isOpen={isOpen} onClose={onClose}>
       <ReminderChoices deadlines={deadlines} />
-      <Button label={strings.reminders.done} onPress={onClose} />
+      <Button label={strings.ui.done} onPress={onClose} />
     </Sheet>
   );
 }

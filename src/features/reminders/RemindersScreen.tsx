@@ -17,8 +17,8 @@ import { useSnackbar } from '@/ui/SnackbarProvider';
 import { DeadlineReminderCard } from './DeadlineReminderCard';
 import { filterReminders } from './filterReminders';
 import { ReminderProblemBanner } from './ReminderProblemBanner';
+import { useAddReminder, useReminderOverview, useRemoveReminder } from './reminderQueries';
 import { RemindersSwitchRow } from './RemindersSwitchRow';
-import { useAddReminder, useReminderOverview, useRemoveReminder } from './useReminders';
 
 export function RemindersScreen() {
   return (

@@ -6,7 +6,7 @@ import { strings } from '@/i18n';
 import { formatTime } from '@/i18n/formatDate';
 import { SwitchRow } from '@/ui/SwitchRow';
 
-import { useSetRemindersEnabled } from './useReminders';
+import { useSetRemindersEnabled } from './reminderQueries';
 
 export function RemindersSwitchRow() {
   const { remindersEnabled } = useSettings();

@@ -34,9 +34,9 @@ export function reconcileReminders(dependencies: ReminderDependencies): Promise<
     const upcoming = canNotify ? reminders.filter((reminder) => !reminder.isPast) : [];
     const nearest = upcoming.slice(0, MAX_SCHEDULED_COUNT);
     // Android can deliver an inexact alarm an hour late, so today's notifications stay pending.
-    const dueToday = canNotify ? reminders.filter(firesToday) : [];
-    await cancelAllExcept(notifications, [...nearest, ...dueToday]);
-    const failed = await scheduleAll(notifications, nearest);
+    const dueToday = canNotify ? reminders.filter(isFireDateToday) : [];
+    await cancelNotificationsExcept(notifications, [...nearest, ...dueToday]);
+    const failed = await scheduleNotifications(notifications, nearest);
 
     const statesById = new Map<string, ReminderState>();
     for (const reminder of reminders) {
@@ -57,11 +57,11 @@ export function waitUntilReconciled(): Promise<void> {
   return reconcileMutex.waitForUnlock();
 }
 
-function firesToday({ deadline, leadDays }: OpenReminder): boolean {
+function isFireDateToday({ deadline, leadDays }: OpenReminder): boolean {
   return deadline.daysLeft === leadDays;
 }
 
-async function cancelAllExcept(notifications: Notifications, reminders: OpenReminder[]) {
+async function cancelNotificationsExcept(notifications: Notifications, reminders: OpenReminder[]) {
   const keptIds = new Set(reminders.map(getNotificationId));
   const scheduledIds = await notifications.listScheduledIds();
   await notifications.cancel(scheduledIds.filter((id) => !keptIds.has(id)));
@@ -71,7 +71,7 @@ async function cancelAllExcept(notifications: Notifications, reminders: OpenRemi
  * Includes reminders that the system already lists, because a force stop clears Android's alarms
  * but not that list. Returns the reminders that the system rejected.
  */
-async function scheduleAll(notifications: Notifications, reminders: OpenReminder[]) {
+async function scheduleNotifications(notifications: Notifications, reminders: OpenReminder[]) {
   const results = await Promise.allSettled(
     reminders.map((reminder) => notifications.schedule(buildNotification(reminder))),
   );

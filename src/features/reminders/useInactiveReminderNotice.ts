@@ -6,7 +6,7 @@ import { strings } from '@/i18n';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 
 import { countRemindersMovedToPast } from './countRemindersMovedToPast';
-import { useReminderOverview } from './useReminders';
+import { useReminderOverview } from './reminderQueries';
 
 /** Tells the user when an edited due date, from any form, puts a reminder in the past. */
 export function useInactiveReminderNotice(): void {

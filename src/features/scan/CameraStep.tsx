@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState } from 'react';
 
@@ -11,8 +12,8 @@ import { ErrorState } from '@/ui/ErrorState';
 import { LoadingState } from '@/ui/LoadingState';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
+import { useAndroidBackButton } from '@/ui/useAndroidBackButton';
 
-import { useHardwareBack } from './useHardwareBack';
 import { Viewfinder, type ViewfinderProps } from './Viewfinder';
 
 interface Props extends Omit<ViewfinderProps, 'onError'> {
@@ -42,7 +43,7 @@ export function CameraStep({ title, onClose, ...viewfinderProps }: Props) {
   const isGranted = useCameraPermission();
   const settingsAction = useDeviceSettingsAction();
   const [hasFailed, setHasFailed] = useState(false);
-  useHardwareBack(onClose);
+  useAndroidBackButton(onClose, useIsFocused());
 
   function renderContent() {
     if (isGranted === undefined) return <LoadingState />;

@@ -4,10 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { fitInside, type Rectangle, rotateSize, type Size } from '@/domain/imageGeometry';
 import type { PageEdits } from '@/domain/scanPage';
-import { useLayoutSize } from '@/features/attachments/useLayoutSize';
 import { strings } from '@/i18n';
 import { useColors } from '@/ui/ThemeProvider';
 import { MIN_TOUCH_SIZE, spacing } from '@/ui/tokens';
+import { useLayoutSize } from '@/ui/useLayoutSize';
 
 import { type CropEdge, moveCropEdges, type Offset, translateCrop } from './cropGeometry';
 import { CropHandle } from './CropHandle';
@@ -53,14 +53,14 @@ function listTrimmedAreas({ x, y, width, height }: Rectangle): Rectangle[] {
 
 export function CropEditor({ photoUri, photoSize, edits, onCropChange }: Props) {
   const colors = useColors();
-  const { size: stageSize, onLayout } = useLayoutSize();
+  const { size: viewportSize, onLayout } = useLayoutSize();
   const [draggedCrop, setDraggedCrop] = useState<Rectangle | null>(null);
   const crop = draggedCrop ?? edits.crop;
 
-  // Android delivers no touch outside a parent, so the handles need room around the image.
+  // Android delivers no touch outside a parent, so the handles need a margin around the image.
   const imageSize = fitInside(rotateSize(photoSize, edits.rotation), {
-    width: Math.max(1, stageSize.width - MIN_TOUCH_SIZE),
-    height: Math.max(1, stageSize.height - MIN_TOUCH_SIZE),
+    width: Math.max(1, viewportSize.width - MIN_TOUCH_SIZE),
+    height: Math.max(1, viewportSize.height - MIN_TOUCH_SIZE),
   });
 
   function createDragGesture(moveCrop: (offset: Offset) => Rectangle) {
@@ -78,7 +78,7 @@ export function CropEditor({ photoUri, photoSize, edits, onCropChange }: Props) 
   }
 
   return (
-    <View onLayout={onLayout} style={styles.stage}>
+    <View onLayout={onLayout} style={styles.viewport}>
       <View style={styles.handleArea}>
         <View style={[styles.image, imageSize]}>
           <Image
@@ -125,7 +125,12 @@ export function CropEditor({ photoUri, photoSize, edits, onCropChange }: Props) 
 
 const styles = StyleSheet.create({
   // The margin keeps the handles out of the system's back gesture at the edges of the screen.
-  stage: { flex: 1, marginHorizontal: spacing.md, alignItems: 'center', justifyContent: 'center' },
+  viewport: {
+    flex: 1,
+    marginHorizontal: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   handleArea: { position: 'absolute' },
   image: { margin: MIN_TOUCH_SIZE / 2, alignItems: 'center', justifyContent: 'center' },
   trimmedArea: { position: 'absolute', opacity: 0.65 },

@@ -55,7 +55,7 @@ export function CropHandle({ label, edges, crop, imageSize, gesture, onChange }:
       >
         <View
           style={[
-            styles.knob,
+            styles.marker,
             shape,
             { backgroundColor: colors.textPrimary, borderColor: colors.background },
           ]}
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  knob: { borderRadius: radius.full, borderWidth: 2 },
+  marker: { borderRadius: radius.full, borderWidth: 2 },
   corner: { width: 22, height: 22 },
   horizontalEdge: { width: 34, height: 12 },
   verticalEdge: { width: 12, height: 34 },

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 
@@ -11,10 +12,10 @@ import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { Text } from '@/ui/Text';
+import { useAndroidBackButton } from '@/ui/useAndroidBackButton';
 
 import { CropEditor } from './CropEditor';
 import { rotateClockwise } from './cropGeometry';
-import { useHardwareBack } from './useHardwareBack';
 
 interface Props {
   page: ScanPage;
@@ -29,7 +30,7 @@ const text = strings.scan.crop;
 export function CropStep({ page, pageNumber, isApplying, onApply, onClose }: Props) {
   const { fileStore } = useServices();
   const [edits, setEdits] = useState(page.edits);
-  useHardwareBack(onClose);
+  useAndroidBackButton(onClose, useIsFocused());
 
   return (
     <Screen

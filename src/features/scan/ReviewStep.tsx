@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -16,12 +17,12 @@ import { SelectionSheet } from '@/ui/SelectionSheet';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 import { spacing } from '@/ui/tokens';
+import { useAndroidBackButton } from '@/ui/useAndroidBackButton';
 import { useDisclosure } from '@/ui/useDisclosure';
 
 import { rotateClockwise } from './cropGeometry';
 import { PageStrip } from './PageStrip';
 import { type PageTool, PageTools } from './PageTools';
-import { useHardwareBack } from './useHardwareBack';
 import type { PageActions } from './usePageActions';
 
 interface Props {
@@ -51,7 +52,7 @@ export function ReviewStep({
   const confirm = useConfirmationDialog();
   const reorderSheet = useDisclosure();
   const index = pages.indexOf(page);
-  useHardwareBack(onClose);
+  useAndroidBackButton(onClose, useIsFocused());
 
   async function movePage(toIndex: number) {
     if (await pageActions.move(index, toIndex)) onSelect(toIndex);

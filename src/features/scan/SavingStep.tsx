@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n';
@@ -7,8 +8,7 @@ import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
-
-import { useHardwareBack } from './useHardwareBack';
+import { useAndroidBackButton } from '@/ui/useAndroidBackButton';
 
 interface Props {
   printedPageCount: number;
@@ -19,7 +19,7 @@ interface Props {
 const text = strings.scan.saving;
 
 export function SavingStep({ printedPageCount, pageCount, onCancel }: Props) {
-  useHardwareBack(onCancel);
+  useAndroidBackButton(onCancel, useIsFocused());
   const isJoining = printedPageCount >= pageCount;
 
   return (

@@ -4,7 +4,6 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { fitInside } from '@/domain/imageGeometry';
-import { useLayoutSize } from '@/features/attachments/useLayoutSize';
 import { strings } from '@/i18n';
 import type { CameraHandle } from '@/services/camera';
 import { useServices } from '@/services/ServicesContext';
@@ -16,6 +15,7 @@ import { useColors } from '@/ui/ThemeProvider';
 import { Touchable } from '@/ui/Touchable';
 import { radius, spacing } from '@/ui/tokens';
 import { useBottomInset } from '@/ui/useBottomInset';
+import { useLayoutSize } from '@/ui/useLayoutSize';
 
 export interface ViewfinderProps {
   pageCount: number;
@@ -44,7 +44,7 @@ export function Viewfinder({
   const { camera } = useServices();
   const colors = useColors();
   const bottomInset = useBottomInset();
-  const { size: stageSize, onLayout } = useLayoutSize();
+  const { size: viewportSize, onLayout } = useLayoutSize();
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -55,12 +55,12 @@ export function Viewfinder({
 
   return (
     <View style={[styles.container, { paddingBottom: bottomInset }]}>
-      <View onLayout={onLayout} style={styles.stage}>
+      <View onLayout={onLayout} style={styles.viewport}>
         <View
           aria-hidden
           style={[
             styles.preview,
-            fitInside(PICTURE_ASPECT, stageSize),
+            fitInside(PICTURE_ASPECT, viewportSize),
             { backgroundColor: colors.surface },
           ]}
         >
@@ -112,7 +112,12 @@ export function Viewfinder({
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: spacing.md },
-  stage: { flex: 1, marginHorizontal: spacing.sm, alignItems: 'center', justifyContent: 'center' },
+  viewport: {
+    flex: 1,
+    marginHorizontal: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   preview: { position: 'absolute', borderRadius: radius.card, overflow: 'hidden' },
   hint: { paddingHorizontal: spacing.page },
   controls: {

@@ -1,14 +1,15 @@
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 
+import { listOptions } from '@/features/common/listOptions';
 import { useSettings, useUpdateSettings } from '@/features/common/useSettings';
 import { strings } from '@/i18n';
-import { APPEARANCES, type Settings } from '@/services/settings';
+import { APPEARANCES, type Appearance } from '@/services/settings';
 import { ListRow } from '@/ui/ListRow';
 import { SelectionSheet } from '@/ui/SelectionSheet';
 import { useSnackbar } from '@/ui/SnackbarProvider';
 import { useDisclosure } from '@/ui/useDisclosure';
 
-const OPTIONS = APPEARANCES.map((value) => ({ value, label: strings.settings.appearances[value] }));
+const OPTIONS = listOptions(APPEARANCES, strings.settings.appearances);
 
 export function AppearanceRow() {
   const settings = useSettings();
@@ -16,7 +17,7 @@ export function AppearanceRow() {
   const showSnackbar = useSnackbar();
   const sheet = useDisclosure();
 
-  function saveAppearance(appearance: Settings['appearance']) {
+  function saveAppearance(appearance: Appearance) {
     updateSettings.mutate(
       { appearance },
       { onError: () => showSnackbar({ message: strings.settings.saveFailed }) },

@@ -36,12 +36,12 @@ export function TreatmentDetailScreen({ id }: { id: string }) {
   }));
   return (
     <QueryScreen query={query} title={strings.labels.recordType.treatment}>
-      {(detail) => <TreatmentDetail {...detail} />}
+      {(detail) => <LoadedTreatment {...detail} />}
     </QueryScreen>
   );
 }
 
-function TreatmentDetail({
+function LoadedTreatment({
   treatment,
   requests,
 }: {

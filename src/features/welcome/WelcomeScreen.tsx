@@ -14,11 +14,11 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/tokens';
 
 // Below this height the illustration would push the privacy and disclaimer cards out of view.
-const MINIMUM_HEIGHT_FOR_ILLUSTRATION = 760;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 
 export function WelcomeScreen() {
   const updateSettings = useUpdateSettings();
-  const isIllustrationShown = useWindowDimensions().height >= MINIMUM_HEIGHT_FOR_ILLUSTRATION;
+  const isIllustrationShown = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const text = strings.welcome;
 
   return (
@@ -26,7 +26,7 @@ export function WelcomeScreen() {
       hero={
         <View style={styles.hero}>
           <Text variant="bodyStrong" color="primary">
-            {text.appName}
+            {strings.common.appName}
           </Text>
           {isIllustrationShown && (
             <View style={styles.illustration}>

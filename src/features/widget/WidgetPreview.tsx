@@ -8,7 +8,7 @@ import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/ThemeProvider';
 import { radius, spacing, toneColors } from '@/ui/tokens';
 
-/** Draws the widget's content with the app's components, on a stand-in for the wallpaper. */
+/** Draws the widget's content with the app's components, on a background that represents the wallpaper. */
 export function WidgetPreview({ content }: { content: WidgetContent }) {
   const colors = useColors();
 

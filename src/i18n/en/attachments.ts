@@ -43,11 +43,9 @@ export const attachmentsStrings = {
   copyFailed: 'The file could not be copied. Nothing was changed. Try again.',
   viewer: {
     title: 'Attachment',
-    more: 'More actions',
     share: 'Share',
     shareFailed: 'The file could not be shared. Try again.',
     rename: 'Rename',
-    delete: 'Delete',
     pagePosition: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',

@@ -1,5 +1,5 @@
 export const commonStrings = {
-  add: 'Add',
+  appName: 'Onrecord',
   edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',

@@ -1,5 +1,4 @@
 export const lockStrings = {
-  appName: 'Onrecord',
   unlockPrompt: 'Unlock your records',
   locked: {
     title: 'Your records are locked',

@@ -16,7 +16,6 @@ export const remindersStrings = {
   deadlineChoice: 'Deadline',
   firstReminderHint: 'Choose one or more. The first one turns reminders on.',
   privacyHint: 'Notifications show no treatment, person or insurer.',
-  done: 'Done',
   leadTime(leadDays: number) {
     if (leadDays === 0) return 'On the day';
     return leadDays === 1 ? '1 day before' : `${leadDays} days before`;

@@ -1,5 +1,4 @@
 export const startupStrings = {
-  retry: 'Retry',
   openFailed: {
     title: 'Your records could not be opened',
     message: 'Nothing was changed. Check that the phone has free space, then try again.',

@@ -1,5 +1,4 @@
 export const welcomeStrings = {
-  appName: 'Onrecord',
   headline: 'Every call, letter and deadline, on record.',
   privacyTitle: 'Stays on this phone',
   privacyMessage: 'No account and no tracking. Nothing leaves unless you share it.',

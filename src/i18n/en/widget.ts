@@ -35,10 +35,4 @@ export const widgetStrings = {
       ],
     },
   },
-
-  notFound: {
-    title: 'This page is not here',
-    message: 'The link may be out of date. Your records are on the Timeline.',
-    action: 'Go to Timeline',
-  },
 };

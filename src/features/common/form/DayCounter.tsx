@@ -13,13 +13,11 @@ import { TextField } from '@/ui/TextField';
 
 import { useToday } from '../useToday';
 
-const MAXIMUM_DAY_COUNT = 3650;
+const MAX_DAY_COUNT = 3650;
 
 function parseDayCount(text: string): number | null {
   const dayCount = Number(text);
-  return Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MAXIMUM_DAY_COUNT
-    ? dayCount
-    : null;
+  return Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MAX_DAY_COUNT ? dayCount : null;
 }
 
 interface Props {
@@ -53,7 +51,7 @@ export function DayCounter({ initialStartDate, onConfirm }: Props) {
         returnKeyType="done"
         value={dayCountText}
         onChangeText={setDayCountText}
-        error={areErrorsShown && !dayCount ? text.invalidDayCount(MAXIMUM_DAY_COUNT) : undefined}
+        error={areErrorsShown && !dayCount ? text.invalidDayCount(MAX_DAY_COUNT) : undefined}
       />
       {startDate && dayCount && resultDate && (
         <Banner

@@ -7,7 +7,7 @@ import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 
 interface Options {
   hasChanges: boolean;
-  /** While true, the screen closes without a question. */
+  /** While true, the screen closes without a prompt. */
   isFinishedRef: RefObject<boolean>;
   onDiscard: () => void;
 }

@@ -5,7 +5,7 @@ import { removeDraft, saveDraft } from '@/database/drafts';
 import { useDependencies } from '../DependenciesContext';
 import type { FormValues } from './getChangedValues';
 
-const WRITE_DELAY_MILLISECONDS = 300;
+const WRITE_DELAY_MS = 300;
 
 interface Options {
   draftKey: string;
@@ -48,7 +48,7 @@ export function useDraftWriter({ draftKey, ownerId, isFinishedRef }: Options) {
     (changedValues: FormValues) => {
       pendingValuesRef.current = changedValues;
       clearTimeout(timerRef.current);
-      timerRef.current = setTimeout(flushDraft, WRITE_DELAY_MILLISECONDS);
+      timerRef.current = setTimeout(flushDraft, WRITE_DELAY_MS);
     },
     [flushDraft],
   );

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 
 import { setFollowUpCompleted } from '@/database/communications';
@@ -7,21 +6,8 @@ import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
 import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
 
 const text = strings.communications.followUp;
-
-export function CompleteFollowUpButton({ id }: { id: string }) {
-  const completion = useDatabaseMutation((session) => setFollowUpCompleted(session, id, true));
-  return (
-    <Button
-      label={text.markDone}
-      icon={Check}
-      isLoading={completion.isPending}
-      onPress={completion.mutate}
-    />
-  );
-}
 
 export function CompletedFollowUpBanner({
   id,

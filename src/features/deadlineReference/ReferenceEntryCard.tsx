@@ -5,7 +5,7 @@ import { Text } from '@/ui/Text';
 
 import type { ReferenceEntry } from './referenceEntries';
 
-export function ReferenceCard({ entry }: { entry: ReferenceEntry }) {
+export function ReferenceEntryCard({ entry }: { entry: ReferenceEntry }) {
   return (
     <Card>
       <Text variant="bodyStrong">{entry.topic}</Text>

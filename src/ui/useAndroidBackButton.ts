@@ -1,18 +1,16 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Runs `onBack` for Android's back button, instead of leaving the route. */
-export function useHardwareBack(onBack: () => void): void {
-  const isFocused = useIsFocused();
+/** While `isEnabled`, Android's back button runs `onBack` instead of leaving the route. */
+export function useAndroidBackButton(onBack: () => void, isEnabled = true): void {
   const handleBackPress = useEffectEvent(() => {
     onBack();
     return true;
   });
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) return;
+    if (Platform.OS !== 'android' || !isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, [isFocused]);
+  }, [isEnabled]);
 }

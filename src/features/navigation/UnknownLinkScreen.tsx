@@ -6,7 +6,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 
 export function UnknownLinkScreen() {
-  const { title, message, action } = strings.widget.notFound;
+  const { title, message, action } = strings.navigation.unknownLink;
 
   return (
     <Screen>
