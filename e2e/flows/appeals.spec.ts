@@ -1,22 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
+import { PRO_SAMPLES } from '../support/samples';
+import { chooseOption, fillField, pressButton } from '../support/steps';
 import { swipeLeft } from '../support/swipeLeft';
 import { expect, test } from '../support/test';
 
 const DEADLINE_BANNER = /^[A-Za-z -]+ · (\d+ days? left|Due today|Overdue \d+ days?)$/;
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function chooseOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
 async function fillFields(page: Page, textByLabel: Record<string, string>) {
   for (const [name, text] of Object.entries(textByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(text);
+    await fillField(page, name, text);
   }
 }
 
@@ -77,7 +71,7 @@ test('an MRI goes from request through two appeals to approval and renewal', asy
     await app.setNow('2027-01-20T15:00:00.000Z');
     await expectDeadlines(page, ['Follow-up · Overdue 2 days', 'Answer due · 21 days left']);
     await saveCall(page, { 'Note for this call': 'In review.' });
-    await page.getByRole('button', { name: /Fax it\./ }).click();
+    await pressButton(page, /Fax it\./);
     await pressButton(page, 'Mark follow-up done');
     await expectDeadlines(page, []);
     await pressButton(page, 'Back');
@@ -129,11 +123,11 @@ test('an MRI goes from request through two appeals to approval and renewal', asy
   });
 });
 
-test('a call note starts three taps from a deadline on Home', async ({ app, page }) => {
-  await app.open('/', { hasSampleRecords: true, isPro: true });
+test('a call note starts three taps from a deadline on the Timeline', async ({ app, page }) => {
+  await app.open('/', PRO_SAMPLES);
   const note = page.getByRole('textbox', { name: 'Note for this call' });
 
-  await page.getByRole('button', { name: /Appeal deadline/ }).click();
+  await pressButton(page, /Appeal deadline/);
   await pressButton(page, 'Call');
   await note.click();
 

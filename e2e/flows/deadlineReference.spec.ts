@@ -1,10 +1,11 @@
 import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
+import { pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test('the reference starts on the plan type of the request', async ({ app, page }) => {
   await app.open(`/denial/${SAMPLE_IDS.adalimumabDenial}/edit`, { hasSampleRecords: true });
 
-  await page.getByRole('button', { name: 'Show deadline reference' }).click();
+  await pressButton(page, 'Show deadline reference');
 
   await expect(page.getByRole('button', { name: 'Plan type, Medicare Part D' })).toBeVisible();
 });
@@ -13,7 +14,7 @@ test('a search without results can be widened to all plan types', async ({ app, 
   await app.open('/deadline-reference?planType=tricare');
   await page.getByRole('searchbox').pressSequentially('tier');
 
-  await page.getByRole('button', { name: 'Search all plan types' }).click();
+  await pressButton(page, 'Search all plan types');
 
   await expect(page.getByRole('heading', { name: 'Medicare Part D' })).toBeVisible();
 });

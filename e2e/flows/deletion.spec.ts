@@ -1,3 +1,5 @@
+import { PRO_SAMPLES } from '../support/samples';
+import { pressButton } from '../support/steps';
 import { swipeLeft } from '../support/swipeLeft';
 import { expect, test } from '../support/test';
 
@@ -6,22 +8,22 @@ test('a swiped row is deleted, and Undo brings it back', async ({ app, page }) =
   const row = page.getByRole('button', { name: 'Lumbar MRI' });
 
   await swipeLeft(row);
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete');
   await expect(row).toBeHidden();
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(row).toBeVisible();
 });
 
 test('a swipe restores an item from Recently Deleted', async ({ app, page }) => {
-  await app.open('/treatments', { hasSampleRecords: true, isPro: true });
+  await app.open('/treatments', PRO_SAMPLES);
   await swipeLeft(page.getByRole('button', { name: 'Lumbar MRI' }));
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete');
   await expect(page.getByText('Treatment deleted')).toBeVisible();
   await page.goto('/recently-deleted');
 
   await swipeLeft(page.getByText('With 1 request'));
-  await page.getByRole('button', { name: 'Restore', exact: true }).click();
+  await pressButton(page, 'Restore');
 
   await expect(page.getByText('Nothing here')).toBeVisible();
 });

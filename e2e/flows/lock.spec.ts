@@ -1,3 +1,4 @@
+import { pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test('a lock that is turned on in Settings guards the next launch', async ({ app, page }) => {
@@ -17,7 +18,7 @@ test('the lock stands above an open sheet, which is still open afterwards', asyn
 }) => {
   await app.open('/', { hasSampleRecords: true, modes: { lockFlagStore: 'on' } });
   const sheetAction = page.getByRole('button', { name: /^PA request/ });
-  await page.getByRole('button', { name: 'Add a record' }).click();
+  await pressButton(page, 'Add a record');
   await expect(sheetAction).toBeVisible();
 
   await app.setMode('authenticator', 'cancel');
@@ -25,6 +26,6 @@ test('the lock stands above an open sheet, which is still open afterwards', asyn
   await expect(sheetAction).toBeHidden();
 
   await app.setMode('authenticator', 'succeed');
-  await page.getByRole('button', { name: 'Unlock' }).click();
+  await pressButton(page, 'Unlock');
   await expect(sheetAction).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test.use({ viewport: { width: 1280, height: 900 } });
@@ -8,11 +9,11 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('the panel loads the sample records, and Reset removes them', async ({ page }) => {
-  await page.getByRole('button', { name: 'Load sample records' }).click();
+  await pressButton(page, 'Load sample records');
   await expect(page.getByText('Adalimumab').first()).toBeVisible();
 
-  await page.getByRole('button', { name: 'Reset' }).click();
-  await page.getByRole('button', { name: 'Start' }).click();
+  await pressButton(page, 'Reset');
+  await pressButton(page, 'Start');
 
   await expect(page.getByText('Add your first treatment')).toBeVisible();
 });

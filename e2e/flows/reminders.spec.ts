@@ -1,5 +1,6 @@
 import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
 import { setReminders } from '../support/reminderSteps';
+import { pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
 const REQUEST_PATH = `/request/${SAMPLE_IDS.adalimumabRequest}`;
@@ -21,10 +22,10 @@ test('Undo brings back a removed reminder', async ({ app, page }) => {
   await app.open(REQUEST_PATH, { hasSampleRecords: true });
   await setReminders(page, '3 days before');
   await app.navigate('/reminders');
-  await page.getByRole('button', { name: /^Remove reminder/ }).click();
+  await pressButton(page, /^Remove reminder/);
   await expect(page.getByText('No reminders yet')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await pressButton(page, 'Undo');
 
   await expect(page.getByText('Jan 13 at 9:00 AM')).toBeVisible();
 });
@@ -32,7 +33,7 @@ test('Undo brings back a removed reminder', async ({ app, page }) => {
 test('the empty list leads to the Deadlines tab', async ({ app, page }) => {
   await app.open('/reminders');
 
-  await page.getByRole('button', { name: 'See deadlines' }).click();
+  await pressButton(page, 'See deadlines');
 
   await expect(page.getByRole('heading', { name: 'Deadlines', exact: true })).toBeVisible();
 });

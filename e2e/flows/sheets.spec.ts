@@ -1,9 +1,10 @@
 import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
+import { pressButton } from '../support/steps';
 import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open(`/communication/${SAMPLE_IDS.followUpCall}/edit`, { hasSampleRecords: true });
-  await page.getByRole('button', { name: 'Open calendar for Date' }).click();
+  await pressButton(page, 'Open calendar for Date');
   await expect(page.getByRole('button', { name: 'Clear date' })).toBeInViewport({ ratio: 1 });
 });
 

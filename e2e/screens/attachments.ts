@@ -4,8 +4,9 @@ import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
 import { createPdfBytes } from '../../test/createPdfBytes';
 import { createMarkedImage } from '../../test/markedImage';
 import type { AppDriver } from '../support/AppDriver';
-import { clickButton, EMPTY_REQUEST_PATH, importFile } from '../support/attachmentSteps';
+import { EMPTY_REQUEST_PATH, importFile } from '../support/attachmentSteps';
 import { defineScreens } from '../support/defineScreens';
+import { pressButton } from '../support/steps';
 import { expect } from '../support/test';
 
 const LETTER_PATH = `/attachment/${SAMPLE_IDS.denialLetter}`;
@@ -14,7 +15,7 @@ const LONG_NAME =
 
 async function openAttachSheet(app: AppDriver, page: Page) {
   await app.open(EMPTY_REQUEST_PATH, { hasSampleRecords: true });
-  await clickButton(page, 'Add attachment');
+  await pressButton(page, 'Add attachment');
 }
 
 const createJpeg = async () => (await createMarkedImage(600, 800)).jpeg().toBuffer();
@@ -32,14 +33,14 @@ defineScreens('attachments', {
   'sheet-camera-denied': async ({ app, page }) => {
     await openAttachSheet(app, page);
     await app.setMode('camera', 'denied');
-    await clickButton(page, /^Scan/);
+    await pressButton(page, /^Scan/);
     await expect(page.getByText('Open device settings')).toBeInViewport();
   },
   'rows-long': async ({ app, page }) => {
     await openAttachSheet(app, page);
     await importFile(page, 'Member card.jpg', await createJpeg());
     await expect(page.getByText('Member card')).toBeVisible();
-    await clickButton(page, 'Add attachment');
+    await pressButton(page, 'Add attachment');
     await importFile(page, `${LONG_NAME}.pdf`, await createPdfBytes({ pageCount: 12 }));
     await page.getByText('PDF · 12 pages').waitFor();
     await page.getByText('Member card').evaluate((row) => row.scrollIntoView({ block: 'center' }));
@@ -51,13 +52,13 @@ defineScreens('attachments', {
   'viewer-image-long-name': async ({ app, page }) => {
     await openAttachSheet(app, page);
     await importFile(page, `${LONG_NAME}.jpg`, await createJpeg());
-    await clickButton(page, /^Letter of medical necessity/);
+    await pressButton(page, /^Letter of medical necessity/);
     await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
   },
   'viewer-protected': async ({ app, page }) => {
     await openAttachSheet(app, page);
     await importFile(page, 'Portal download.pdf', await createPdfBytes({ userPassword: 'secret' }));
-    await clickButton(page, /^Portal download/);
+    await pressButton(page, /^Portal download/);
     await expect(page.getByText('This file cannot be shown here')).toBeVisible();
   },
   'viewer-missing': async ({ app, page }) => {
@@ -73,10 +74,10 @@ defineScreens('attachments', {
   },
   'rename-error': async ({ app, page }) => {
     await app.open(LETTER_PATH, { hasSampleRecords: true });
-    await clickButton(page, 'More actions');
-    await clickButton(page, 'Rename');
+    await pressButton(page, 'More actions');
+    await pressButton(page, 'Rename');
     await page.getByRole('textbox', { name: 'Name' }).fill('');
-    await clickButton(page, 'Save name');
+    await pressButton(page, 'Save name');
     await expect(page.getByText('Enter a name.')).toBeVisible();
   },
   'denial-form-letter': async ({ app, page }) => {

@@ -1,62 +1,63 @@
 import { LONG_SAMPLE_IDS, SAMPLE_IDS } from '../../dev/samples/sampleIds';
 import { defineScreens } from '../support/defineScreens';
+import { PRO_SAMPLES } from '../support/samples';
+import { pressButton } from '../support/steps';
 import { expect } from '../support/test';
 
-const SAMPLES = { hasSampleRecords: true, isPro: true };
 const NEW_CASE_PATH = `/case/new?requestId=${SAMPLE_IDS.adalimumabRequest}`;
 
 defineScreens('cases', {
   section: async ({ app, page }) => {
-    await app.open(`/request/${SAMPLE_IDS.kneeMriRequest}`, SAMPLES);
+    await app.open(`/request/${SAMPLE_IDS.kneeMriRequest}`, PRO_SAMPLES);
     await page.getByText('Appeals and other cases').evaluate((title) => title.scrollIntoView());
   },
   'add-menu': async ({ app, page }) => {
-    await app.open(`/request/${SAMPLE_IDS.submittedRequest}`, SAMPLES);
-    await page.getByRole('button', { name: 'Add appeal or other case' }).click();
+    await app.open(`/request/${SAMPLE_IDS.submittedRequest}`, PRO_SAMPLES);
+    await pressButton(page, 'Add appeal or other case');
     await expect(page.getByRole('dialog')).toBeVisible();
   },
   'form-empty': async ({ app, page }) => {
-    await app.open(NEW_CASE_PATH, SAMPLES);
+    await app.open(NEW_CASE_PATH, PRO_SAMPLES);
     await expect(page.getByText('Denial being appealed')).toBeVisible();
   },
   'form-error': async ({ app, page }) => {
-    await app.open(`${NEW_CASE_PATH}&type=step_therapy`, SAMPLES);
+    await app.open(`${NEW_CASE_PATH}&type=step_therapy`, PRO_SAMPLES);
     await page.getByRole('textbox', { name: 'Required drug' }).fill('Methotrexate');
     await page.getByRole('textbox', { name: 'Trial start' }).fill('6/1/26');
     await page.getByRole('textbox', { name: 'Trial end' }).fill('5/1/26');
-    await page.getByRole('button', { name: 'Save case' }).click();
+    await pressButton(page, 'Save case');
     await expect(page.getByText('Choose a date on or after Jun 1, 2026.')).toBeVisible();
   },
   'form-filing': async ({ app, page }) => {
-    await app.open(NEW_CASE_PATH, SAMPLES);
+    await app.open(NEW_CASE_PATH, PRO_SAMPLES);
     await page.getByRole('textbox', { name: 'File by' }).fill('1/16/27');
-    await page.getByRole('button', { name: 'Save case' }).click();
-    await page.getByRole('button', { name: /^First-level appeal/ }).click();
-    await page.getByRole('button', { name: 'Mark as filed' }).click();
+    await pressButton(page, 'Save case');
+    await pressButton(page, /^First-level appeal/);
+    await pressButton(page, 'Mark as filed');
     await expect(page.getByText(/no longer applies/)).toBeVisible();
   },
   'form-outcome': async ({ app, page }) => {
-    await app.open(`/case/${SAMPLE_IDS.complaint}/outcome`, SAMPLES);
+    await app.open(`/case/${SAMPLE_IDS.complaint}/outcome`, PRO_SAMPLES);
     await page.getByRole('radio', { name: 'Won' }).click();
     await expect(page.getByText('Outcome date')).toBeVisible();
   },
   'approval-prompt': async ({ app, page }) => {
-    await app.open(`/case/${SAMPLE_IDS.complaint}`, SAMPLES);
-    await page.getByRole('button', { name: 'Record outcome' }).click();
+    await app.open(`/case/${SAMPLE_IDS.complaint}`, PRO_SAMPLES);
+    await pressButton(page, 'Record outcome');
     await page.getByRole('radio', { name: 'Won' }).click();
-    await page.getByRole('button', { name: 'Save case' }).click();
+    await pressButton(page, 'Save case');
     await expect(page.getByRole('alertdialog')).toBeVisible();
   },
   'detail-open': async ({ app, page }) => {
-    await app.open(`/case/${SAMPLE_IDS.complaint}`, SAMPLES);
+    await app.open(`/case/${SAMPLE_IDS.complaint}`, PRO_SAMPLES);
     await expect(page.getByText('Answer due · 18 days left')).toBeVisible();
   },
   'detail-lost': async ({ app, page }) => {
-    await app.open(`/case/${SAMPLE_IDS.lostAppeal}`, SAMPLES);
+    await app.open(`/case/${SAMPLE_IDS.lostAppeal}`, PRO_SAMPLES);
     await expect(page.getByText('Outcome date')).toBeVisible();
   },
   'detail-step-therapy': async ({ app, page }) => {
-    await app.open(`/case/${SAMPLE_IDS.stepTherapy}`, SAMPLES);
+    await app.open(`/case/${SAMPLE_IDS.stepTherapy}`, PRO_SAMPLES);
     await expect(page.getByText('Drug trial')).toBeVisible();
   },
   'detail-long': async ({ app, page }) => {
@@ -64,7 +65,7 @@ defineScreens('cases', {
     await expect(page.getByText('Details', { exact: true })).toBeVisible();
   },
   'detail-error': async ({ app, page }) => {
-    await app.open('/treatments', SAMPLES);
+    await app.open('/treatments', PRO_SAMPLES);
     await app.setDatabaseFault('read');
     await app.navigate(`/case/${SAMPLE_IDS.complaint}`);
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();

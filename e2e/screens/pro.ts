@@ -1,76 +1,66 @@
-import type { Page } from '@playwright/test';
-
 import { defineScreens } from '../support/defineScreens';
-import { expect } from '../support/test';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
-
-function waitForText(page: Page, text: string) {
-  return expect(page.getByText(text).first()).toBeVisible();
-}
+import { pressButton, waitForText } from '../support/steps';
 
 defineScreens('pro', {
-  async 'cap-reached'({ app, page }) {
+  'cap-reached': async ({ app, page }) => {
     await app.open('/pro?cap=request');
     await waitForText(page, '$39.99');
   },
-  async loading({ app, page }) {
+  loading: async ({ app, page }) => {
     await app.open('/pro', { modes: { billing: 'slow' } });
     await waitForText(page, 'Getting prices from the store');
   },
-  async unreachable({ app, page }) {
+  unreachable: async ({ app, page }) => {
     await app.open('/pro', { modes: { billing: 'unreachable' } });
     await waitForText(page, 'The store can’t be reached');
   },
-  async purchasing({ app, page }) {
+  purchasing: async ({ app, page }) => {
     await app.open('/pro');
     await waitForText(page, '$39.99');
     await app.setMode('billing', 'slow');
-    await pressButton(page, 'Get Lifetime');
+    await pressButton(page, /^Get Lifetime/);
     await waitForText(page, 'Waiting for the store');
   },
-  async cancelled({ app, page }) {
+  cancelled: async ({ app, page }) => {
     await app.open('/pro', { modes: { billing: 'cancel' } });
-    await pressButton(page, 'Get Lifetime');
+    await pressButton(page, /^Get Lifetime/);
     await waitForText(page, 'Purchase cancelled');
   },
-  async declined({ app, page }) {
+  declined: async ({ app, page }) => {
     await app.open('/pro', { modes: { billing: 'refuse' } });
-    await pressButton(page, 'Get Lifetime');
+    await pressButton(page, /^Get Lifetime/);
     await waitForText(page, 'The store declined the purchase');
   },
-  async pending({ app, page }) {
+  pending: async ({ app, page }) => {
     await app.open('/pro', { modes: { billing: 'pending' } });
-    await pressButton(page, 'Get Lifetime');
+    await pressButton(page, /^Get Lifetime/);
     await waitForText(page, 'Waiting for approval');
   },
-  async 'nothing-to-restore'({ app, page }) {
+  'nothing-to-restore': async ({ app, page }) => {
     await app.open('/pro');
     await pressButton(page, 'Restore purchases');
     await waitForText(page, 'Nothing to restore');
   },
-  async restored({ app, page }) {
+  restored: async ({ app, page }) => {
     await app.open('/pro', { isPro: true });
     await pressButton(page, 'Restore purchases');
     await waitForText(page, 'Purchase restored');
   },
-  async monthly({ app, page }) {
+  monthly: async ({ app, page }) => {
     await app.open('/pro');
     await page.getByRole('radio', { name: 'Monthly' }).click();
-    await pressButton(page, 'Subscribe for');
+    await pressButton(page, /^Subscribe for/);
     await waitForText(page, 'Manage subscription');
   },
-  async 'lifetime-with-monthly'({ app, page }) {
+  'lifetime-with-monthly': async ({ app, page }) => {
     await app.open('/pro');
     await page.getByRole('radio', { name: 'Monthly' }).click();
-    await pressButton(page, 'Subscribe for');
-    await pressButton(page, 'Get Lifetime');
+    await pressButton(page, /^Subscribe for/);
+    await pressButton(page, /^Get Lifetime/);
     await pressButton(page, 'Later');
     await waitForText(page, 'Cancel your Monthly subscription');
   },
-  async ended({ app, page }) {
+  ended: async ({ app, page }) => {
     await app.open('/pro', { isPro: true });
     await app.endPro();
     await waitForText(page, 'Pro has ended');

@@ -1,14 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from '../support/AppDriver';
-import { clickButton, dragCropHandle, SCAN_PATH, scanPages } from '../support/attachmentSteps';
+import { dragCropHandle, SCAN_PATH, scanPages } from '../support/attachmentSteps';
 import { defineScreens } from '../support/defineScreens';
+import { pressButton } from '../support/steps';
 import { expect } from '../support/test';
 
 async function openReview(app: AppDriver, page: Page, pageCount: number) {
   await app.open(SCAN_PATH, { hasSampleRecords: true });
   await scanPages(page, pageCount);
-  await clickButton(page, 'Review');
+  await pressButton(page, 'Review');
   await expect(page.getByText('Review pages')).toBeVisible();
 }
 
@@ -19,7 +20,7 @@ defineScreens('scan', {
   },
   'camera-with-pages': async ({ app, page }) => {
     await app.open(SCAN_PATH, { hasSampleRecords: true });
-    await clickButton(page, 'Turn flash on');
+    await pressButton(page, 'Turn flash on');
     await scanPages(page, 2);
   },
   'camera-denied': async ({ app, page }) => {
@@ -35,12 +36,12 @@ defineScreens('scan', {
   'review-save-failed': async ({ app, page }) => {
     await openReview(app, page, 2);
     await app.setMode('fileStore', 'full');
-    await clickButton(page, 'Save as PDF');
+    await pressButton(page, 'Save as PDF');
     await expect(page.getByText('The scan was not saved')).toBeVisible();
   },
   crop: async ({ app, page }) => {
     await openReview(app, page, 1);
-    await clickButton(page, 'Crop');
+    await pressButton(page, 'Crop');
     await dragCropHandle(page, 'Top left corner', { x: 27, y: 41 });
     await dragCropHandle(page, 'Bottom right corner', { x: -27, y: -41 });
   },

@@ -25,8 +25,4 @@ defineScreens('widget', {
     await app.navigate('/settings/widget');
     await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   },
-  'unknown-link': async ({ app, page }) => {
-    await app.open('/unknown');
-    await expect(page.getByText('This page is not here')).toBeVisible();
-  },
 });

@@ -1,18 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_IDS } from '../../dev/samples/sampleIds';
+import { pressButton } from './steps';
 import { expect } from './test';
 
 export const EMPTY_REQUEST_PATH = `/request/${SAMPLE_IDS.submittedRequest}`;
 export const SCAN_PATH = `/scan?ownerType=request&ownerId=${SAMPLE_IDS.submittedRequest}`;
 
-export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function scanPages(page: Page, pageCount: number) {
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
-    await clickButton(page, 'Take picture');
+    await pressButton(page, 'Take picture');
     await expect(page.getByText(new RegExp(`^${pageNumber} pages? scanned$`))).toBeVisible();
   }
 }
@@ -32,6 +29,6 @@ export async function dragCropHandle(page: Page, name: string, offset: { x: numb
 /** Chooses "Import a file" in the open attach sheet. */
 export async function importFile(page: Page, name: string, content: Uint8Array | string) {
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, /^Import a file/);
+  await pressButton(page, /^Import a file/);
   await (await fileChooser).setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
 }

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './steps';
 import { expect } from './test';
 
 /** Opens the reminder sheet from the menu of the request that is showing. */
 export async function openReminderSheet(page: Page) {
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Set reminder', exact: true }).click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Set reminder');
   await expect(page.getByRole('dialog', { name: 'Set reminder' })).toBeVisible();
 }
 
@@ -20,6 +21,6 @@ export async function checkLeadTimes(page: Page, ...names: string[]) {
 export async function setReminders(page: Page, ...leadTimeNames: string[]) {
   await openReminderSheet(page);
   await checkLeadTimes(page, ...leadTimeNames);
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   await expect(page.getByText('On the day')).toBeHidden();
 }

@@ -19,10 +19,16 @@ test.each([
   expect(await createAuthenticator().getEnrolledLevel()).toBe(expected);
 });
 
-test('prompts with the passcode fallback', async () => {
+test('resolves true for a successful prompt', async () => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
 
   expect(await createAuthenticator().authenticate('Unlock')).toBe(true);
+});
+
+test('prompts with the passcode fallback', async () => {
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+  await createAuthenticator().authenticate('Unlock');
+
   expect(authenticateAsync).toHaveBeenCalledWith({
     promptMessage: 'Unlock',
     disableDeviceFallback: false,

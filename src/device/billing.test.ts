@@ -60,32 +60,32 @@ beforeEach(() => {
   billing = createBilling();
 });
 
-it('turns off the reachability requests of NetInfo', () => {
+test('turns off the reachability requests of NetInfo', () => {
   const configuration = jest.mocked(NetInfo.configure).mock.lastCall?.[0];
   expect(configuration?.reachabilityShouldRun?.()).toBe(false);
 });
 
 describe('getProducts', () => {
-  it('resolves the localized prices', async () => {
+  test('resolves the localized prices', async () => {
     await expect(billing.getProducts()).resolves.toEqual([
       { id: 'lifetime', displayPrice: '44,99 €' },
       { id: 'monthly', displayPrice: '4,49 €' },
     ]);
   });
 
-  it('rejects an empty product list', async () => {
+  test('rejects an empty product list', async () => {
     iap.fetchProducts.mockResolvedValue([]);
     await expect(billing.getProducts()).rejects.toThrow('product list is empty');
   });
 
-  it('rejects when the connection fails', async () => {
+  test('rejects when the connection fails', async () => {
     iap.initConnection.mockResolvedValue(false);
     await expect(billing.getProducts()).rejects.toThrow('initConnection');
   });
 });
 
 describe('purchase', () => {
-  it('requests Lifetime as a one-time product', async () => {
+  test('requests Lifetime as a one-time product', async () => {
     respondWithPurchase(buildStorePurchase('lifetime'));
     await billing.purchase('lifetime');
     const sku = STORE_SKUS.lifetime;
@@ -95,7 +95,7 @@ describe('purchase', () => {
     });
   });
 
-  it('requests Monthly with its offer token', async () => {
+  test('requests Monthly with its offer token', async () => {
     respondWithPurchase(buildStorePurchase('monthly'));
     await billing.purchase('monthly');
     const sku = STORE_SKUS.monthly;
@@ -106,20 +106,20 @@ describe('purchase', () => {
     });
   });
 
-  it('finishes a completed purchase as non-consumable', async () => {
+  test('finishes a completed purchase as non-consumable', async () => {
     const purchase = buildStorePurchase('lifetime');
     respondWithPurchase(purchase);
     await expect(billing.purchase('lifetime')).resolves.toBe('purchased');
     expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase, isConsumable: false });
   });
 
-  it('is purchased even when finishing fails', async () => {
+  test('is purchased even when finishing fails', async () => {
     respondWithPurchase(buildStorePurchase('lifetime'));
     iap.finishTransaction.mockRejectedValue(createStoreError(ErrorCode.NetworkError));
     await expect(billing.purchase('lifetime')).resolves.toBe('purchased');
   });
 
-  it('does not finish a pending purchase', async () => {
+  test('does not finish a pending purchase', async () => {
     respondWithPurchase(buildStorePurchase('lifetime', { purchaseState: 'pending' }));
     await expect(billing.purchase('lifetime')).resolves.toBe('pending');
     expect(iap.finishTransaction).not.toHaveBeenCalled();
@@ -135,36 +135,36 @@ describe('purchase', () => {
     [ErrorCode.InitConnection, 'unreachable'],
     [ErrorCode.PurchaseError, 'declined'],
   ])('error %s', (code, expected) => {
-    it(`is ${expected} from the listener`, async () => {
+    test(`is ${expected} from the listener`, async () => {
       respondWithError(code);
       await expect(billing.purchase('lifetime')).resolves.toBe(expected);
     });
 
-    it(`is ${expected} from a rejection`, async () => {
+    test(`is ${expected} from a rejection`, async () => {
       iap.requestPurchase.mockRejectedValue(createStoreError(code));
       await expect(billing.purchase('lifetime')).resolves.toBe(expected);
     });
   });
 
-  it('is purchased when the product is already owned', async () => {
+  test('is purchased when the product is already owned', async () => {
     respondWithError(ErrorCode.AlreadyOwned);
     iap.getAvailablePurchases.mockResolvedValue([buildStorePurchase('lifetime')]);
     await expect(billing.purchase('lifetime')).resolves.toBe('purchased');
   });
 
-  it('is pending when the already owned product is unpaid', async () => {
+  test('is pending when the already owned product is unpaid', async () => {
     respondWithError(ErrorCode.AlreadyOwned);
     const purchase = buildStorePurchase('lifetime', { purchaseState: 'pending' });
     iap.getAvailablePurchases.mockResolvedValue([purchase]);
     await expect(billing.purchase('lifetime')).resolves.toBe('pending');
   });
 
-  it('is unreachable while offline', async () => {
+  test('is unreachable while offline', async () => {
     fetchNetworkState.mockResolvedValue({ isConnected: false });
     await expect(billing.purchase('lifetime')).resolves.toBe('unreachable');
   });
 
-  it('ignores the renewal of another product', async () => {
+  test('ignores the renewal of another product', async () => {
     iap.requestPurchase.mockImplementation(async () => {
       emitPurchase(buildStorePurchase('monthly'));
       await new Promise((resolve) => setTimeout(resolve));
@@ -175,7 +175,7 @@ describe('purchase', () => {
 });
 
 describe('getEntitlement', () => {
-  it('finishes only completed, unacknowledged purchases', async () => {
+  test('finishes only completed, unacknowledged purchases', async () => {
     const purchase = buildStorePurchase('lifetime', { isAcknowledgedAndroid: false });
     iap.getAvailablePurchases.mockResolvedValue([
       purchase,
@@ -186,7 +186,7 @@ describe('getEntitlement', () => {
     expect(iap.finishTransaction.mock.calls).toEqual([[{ purchase, isConsumable: false }]]);
   });
 
-  it.each(['getAvailablePurchases', 'getActiveSubscriptions'] as const)(
+  test.each(['getAvailablePurchases', 'getActiveSubscriptions'] as const)(
     'rejects when %s fails',
     async (query) => {
       iap[query].mockRejectedValue(createStoreError(ErrorCode.ServiceError));
@@ -194,32 +194,32 @@ describe('getEntitlement', () => {
     },
   );
 
-  it('rejects while offline', async () => {
+  test('rejects while offline', async () => {
     fetchNetworkState.mockResolvedValue({ isConnected: false });
     await expect(billing.getEntitlement()).rejects.toThrow('isConnected');
   });
 
-  it('never shows the sign-in prompt', async () => {
+  test('never shows the sign-in prompt', async () => {
     await billing.getEntitlement();
     expect(iap.restorePurchases).not.toHaveBeenCalled();
   });
 });
 
-it('restore queries after synchronizing with the store', async () => {
+test('restore queries after synchronizing with the store', async () => {
   iap.restorePurchases.mockImplementation(async () => {
     iap.getAvailablePurchases.mockResolvedValue([buildStorePurchase('lifetime')]);
   });
   await expect(billing.restore()).resolves.toMatchObject({ source: 'lifetime' });
 });
 
-it('finishes and reports a purchase that completes later', async () => {
+test('finishes and reports a purchase that completes later', async () => {
   const notification = new Promise<void>((resolve) => billing.addPurchaseListener(resolve));
   emitPurchase(buildStorePurchase('lifetime'));
   await notification;
   expect(iap.finishTransaction).toHaveBeenCalledTimes(1);
 });
 
-it('opens the subscription settings of Monthly', async () => {
+test('opens the subscription settings of Monthly', async () => {
   await billing.openSubscriptionSettings();
   expect(iap.deepLinkToSubscriptions).toHaveBeenCalledWith(
     expect.objectContaining({ skuAndroid: STORE_SKUS.monthly }),

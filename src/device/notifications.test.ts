@@ -34,7 +34,7 @@ beforeEach(() => {
 });
 
 describe('permission', () => {
-  it.each([
+  test.each([
     ['AUTHORIZED', true],
     ['PROVISIONAL', true],
     ['DENIED', false],
@@ -47,13 +47,13 @@ describe('permission', () => {
     expect(await createNotifications().hasPermission()).toBe(expected);
   });
 
-  it('is missing while the channel is blocked', async () => {
+  test('is missing while the channel is blocked', async () => {
     notifeeMock.isChannelBlocked.mockResolvedValueOnce(true);
 
     expect(await createNotifications().hasPermission()).toBe(false);
   });
 
-  it('is requested only after the channel exists', async () => {
+  test('is requested only after the channel exists', async () => {
     notifeeMock.createChannel.mockRejectedValueOnce(new Error('createChannel failed'));
 
     await expect(createNotifications().requestPermission()).rejects.toThrow();
@@ -61,13 +61,13 @@ describe('permission', () => {
     expect(notifeeMock.requestPermission).not.toHaveBeenCalled();
   });
 
-  it('is missing after a refused prompt', async () => {
+  test('is missing after a refused prompt', async () => {
     notifeeMock.requestPermission.mockResolvedValueOnce(buildSettings(AuthorizationStatus.DENIED));
 
     expect(await createNotifications().requestPermission()).toBe(false);
   });
 
-  it('can be changed on the settings page of the platform', async () => {
+  test('can be changed on the settings page of the platform', async () => {
     const expectedOpener =
       Platform.OS === 'android' ? notifeeMock.openNotificationSettings : Linking.openSettings;
 
@@ -78,7 +78,7 @@ describe('permission', () => {
 });
 
 describe('schedule', () => {
-  it('sends the text, the path and a press action for the given instant', async () => {
+  test('sends the text, the path and a press action for the given instant', async () => {
     await createNotifications().schedule(notification);
 
     expect(notifeeMock.createTriggerNotification).toHaveBeenCalledWith(
@@ -99,7 +99,7 @@ describe('schedule', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
     ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE'],
   ] as const)('with the alarm permission %s uses %s', async (alarm, expectedType) => {
@@ -117,13 +117,13 @@ describe('schedule', () => {
 });
 
 describe('cancel', () => {
-  it('cancels the given ids only', async () => {
+  test('cancels the given ids only', async () => {
     await createNotifications().cancel(['reminder-1']);
 
     expect(notifeeMock.cancelTriggerNotifications).toHaveBeenCalledWith(['reminder-1']);
   });
 
-  it('makes no native call for an empty list', async () => {
+  test('makes no native call for an empty list', async () => {
     await createNotifications().cancel([]);
 
     expect(notifeeMock.cancelTriggerNotifications).not.toHaveBeenCalled();
@@ -158,7 +158,7 @@ describe('presses', () => {
   beforeEach(registerNotificationHandlers);
   afterEach(() => unsubscribe());
 
-  it('reports a press in the foreground', async () => {
+  test('reports a press in the foreground', async () => {
     await subscribe();
 
     await emitEvent('onForegroundEvent', EventType.PRESS, 'foreground');
@@ -166,7 +166,7 @@ describe('presses', () => {
     expect(listener.mock.calls).toEqual([['/request/foreground']]);
   });
 
-  it('reports a background press that preceded the subscription', async () => {
+  test('reports a background press that preceded the subscription', async () => {
     await emitEvent('onBackgroundEvent', EventType.PRESS, 'background');
 
     await subscribe();
@@ -174,7 +174,7 @@ describe('presses', () => {
     expect(listener.mock.calls).toEqual([['/request/background']]);
   });
 
-  it('reports the notification that launched the app', async () => {
+  test('reports the notification that launched the app', async () => {
     setInitialNotification('launch');
 
     await subscribe();
@@ -182,7 +182,7 @@ describe('presses', () => {
     expect(listener.mock.calls).toEqual([['/request/launch']]);
   });
 
-  it('reports a press once when it arrives from two sources', async () => {
+  test('reports a press once when it arrives from two sources', async () => {
     setInitialNotification('duplicate');
     await emitEvent('onBackgroundEvent', EventType.PRESS, 'duplicate');
 
@@ -191,7 +191,7 @@ describe('presses', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  it('ignores a delivery', async () => {
+  test('ignores a delivery', async () => {
     await subscribe();
 
     await emitEvent('onForegroundEvent', EventType.DELIVERED, 'delivery');

@@ -36,10 +36,15 @@ test('iOS removes the blur', async () => {
   expect(ScreenCapture.disableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(1);
 });
 
-test('Android sets FLAG_SECURE, and does not call the blur, which throws there', async () => {
+test('Android sets FLAG_SECURE', async () => {
   await createScreenPrivacyOn('android').setEnabled(true);
 
   expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Android does not call the blur, which throws there', async () => {
+  await createScreenPrivacyOn('android').setEnabled(true);
+
   expect(ScreenCapture.enableAppSwitcherProtectionAsync).not.toHaveBeenCalled();
 });
 

@@ -36,12 +36,21 @@ test('binds the parameters and returns rows as arrays', async () => {
   expect(await connection.query('SELECT ?, ?', ['a', null])).toEqual([['a', null]]);
 });
 
-test('finalizes a statement that fails, and reports the error of the statement', async () => {
+test('reports the error of a statement, not that of finalizing it', async () => {
   statement.executeForRawResultAsync.mockRejectedValue(
     new Error('database disk image is malformed'),
   );
   statement.finalizeAsync.mockRejectedValue(new Error('finalize failed'));
   const connection = await openSqliteConnection('onrecord.db');
   await expect(connection.query('SELECT 1')).rejects.toThrow('malformed');
+});
+
+test('finalizes a statement that fails', async () => {
+  statement.executeForRawResultAsync.mockRejectedValue(
+    new Error('database disk image is malformed'),
+  );
+  statement.finalizeAsync.mockRejectedValue(new Error('finalize failed'));
+  const connection = await openSqliteConnection('onrecord.db');
+  await Promise.allSettled([connection.query('SELECT 1')]);
   expect(statement.finalizeAsync).toHaveBeenCalled();
 });

@@ -27,16 +27,16 @@ function buildLapsedSubscription(gracePeriodEnd: string): ActiveSubscription {
   });
 }
 
-it('grants nothing without a purchase', () => {
+test('grants nothing without a purchase', () => {
   expect(getStoreEntitlement([], [], NOW)).toEqual(NO_ENTITLEMENT);
 });
 
-it('grants nothing for a pending purchase', () => {
+test('grants nothing for a pending purchase', () => {
   const purchase = buildStorePurchase('monthly', { purchaseState: 'pending' });
   expect(getStoreEntitlement([purchase], [buildSubscription({})], NOW)).toEqual(NO_ENTITLEMENT);
 });
 
-it('grants Monthly without an expiry on Android', () => {
+test('grants Monthly without an expiry on Android', () => {
   expect(getStoreEntitlement([buildStorePurchase('monthly')], [], NOW)).toMatchObject({
     isPro: true,
     source: 'monthly',
@@ -44,30 +44,30 @@ it('grants Monthly without an expiry on Android', () => {
   });
 });
 
-it('grants Monthly until expirationDateIOS', () => {
+test('grants Monthly until expirationDateIOS', () => {
   const subscription = buildSubscription({ expirationDateIOS: Date.parse(NEXT_WEEK) });
   const entitlement = getStoreEntitlement([buildStorePurchase('monthly')], [subscription], NOW);
   expect(entitlement.expiresAt).toBe(NEXT_WEEK);
 });
 
-it('grants Monthly during the billing grace period', () => {
+test('grants Monthly during the billing grace period', () => {
   expect(getStoreEntitlement([], [buildLapsedSubscription(NEXT_WEEK)], NOW)).toMatchObject({
     isPro: true,
     expiresAt: NEXT_WEEK,
   });
 });
 
-it('grants nothing after the billing grace period', () => {
+test('grants nothing after the billing grace period', () => {
   expect(getStoreEntitlement([], [buildLapsedSubscription(YESTERDAY)], NOW).isPro).toBe(false);
 });
 
-it('reports a cancelled subscription as not renewing', () => {
+test('reports a cancelled subscription as not renewing', () => {
   const subscription = buildSubscription({ renewalInfoIOS: { willAutoRenew: false } });
   const entitlement = getStoreEntitlement([buildStorePurchase('monthly')], [subscription], NOW);
   expect(entitlement.isRenewing).toBe(false);
 });
 
-it('reports Lifetime and the renewing subscription when both are owned', () => {
+test('reports Lifetime and the renewing subscription when both are owned', () => {
   const purchases = [buildStorePurchase('monthly'), buildStorePurchase('lifetime')];
   expect(getStoreEntitlement(purchases, [], NOW)).toMatchObject({
     source: 'lifetime',

@@ -17,7 +17,7 @@ async function publishAndListEntries() {
   return nativeWidget.updateTimeline.mock.lastCall[0];
 }
 
-it('starts each entry at local midnight, across a daylight saving change', async () => {
+test('starts each entry at local midnight, across a daylight saving change', async () => {
   expect(await publishAndListEntries()).toMatchObject([
     { date: new Date('2027-03-13T05:00:00Z'), props: { content: widgetContents.threeDeadlines } },
     { date: new Date('2027-03-14T05:00:00Z'), props: { content: widgetContents.locked } },
@@ -25,12 +25,12 @@ it('starts each entry at local midnight, across a daylight saving change', async
   ]);
 });
 
-it('ends with an entry that asks to open the app', async () => {
+test('ends with an entry that asks to open the app', async () => {
   const entries = await publishAndListEntries();
 
   expect(entries.at(-1).props.content.title).toBe('Open Onrecord');
 });
 
-it('passes no null, which a property list cannot store', async () => {
+test('passes no null, which a property list cannot store', async () => {
   expect(JSON.stringify(await publishAndListEntries())).not.toContain('null');
 });

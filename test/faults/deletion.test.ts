@@ -24,7 +24,7 @@ async function readState({ database, fileStore }: Fixture) {
   return { rows: await dumpDatabase(database), files: await fileStore.listStored() };
 }
 
-it.each<[string, (fixture: Fixture) => Promise<unknown>]>([
+test.each<[string, (fixture: Fixture) => Promise<unknown>]>([
   [
     'delete',
     ({ database, ids }) =>

@@ -25,17 +25,17 @@ function expectAtomicWrite(operation: () => Promise<void>) {
   });
 }
 
-it('changes nothing when a statement of creating a reminder fails', () =>
+test('changes nothing when a statement of creating a reminder fails', () =>
   expectAtomicWrite(() =>
     fixture.database.write((session) => createReminder(session, { deadline, leadDays: 7 })),
   ));
 
-it('changes nothing when a statement of deleting a reminder fails', () =>
+test('changes nothing when a statement of deleting a reminder fails', () =>
   expectAtomicWrite(() =>
     fixture.database.write((session) => deleteReminder(session, { deadline, leadDays: 3 })),
   ));
 
-it('schedules each reminder once after failed reconciliations', async () => {
+test('schedules each reminder once after failed reconciliations', async () => {
   await expectAtomicWrite(() => reconcileReminders(fixture));
 
   expect(fixture.notifications.getScheduled()).toHaveLength(2);

@@ -44,13 +44,13 @@ function listPropValues(propName: string): unknown[] {
     .map((node) => node.props[propName]);
 }
 
-it.each(WIDGET_STATES)('draws the state %s', (state) => {
+test.each(WIDGET_STATES)('draws the state %s', (state) => {
   renderView(buildProps(state));
 
   expect(listPropValues('text')).toEqual(expectedWidgetTexts[state]);
 });
 
-it('links each row to its request', () => {
+test('links each row to its request', () => {
   renderView(buildProps('threeDeadlines'));
 
   expect(listPropValues('destination')).toEqual([
@@ -60,13 +60,13 @@ it('links each row to its request', () => {
   ]);
 });
 
-it('puts the days left and the date on one line in the small size', () => {
+test('puts the days left and the date on one line in the small size', () => {
   renderView(buildProps('threeDeadlines'), { widgetFamily: 'systemSmall' });
 
   expect(listPropValues('text')).toContain('5 days left · Jan 16');
 });
 
-it('uses the dark surface in the dark color scheme', () => {
+test('uses the dark surface in the dark color scheme', () => {
   renderView(buildProps('none'), { colorScheme: 'dark' });
 
   expect(screen.root.props.modifiers).toContainEqual(
@@ -74,7 +74,7 @@ it('uses the dark surface in the dark color scheme', () => {
   );
 });
 
-it('draws a blank placeholder for empty props', () => {
+test('draws a blank placeholder for empty props', () => {
   renderView({});
 
   expect(listPropValues('text')).toEqual([]);

@@ -56,13 +56,13 @@ async function drawTexts(height?: number) {
   return listPropValues((await drawWidget(height)).light, 'text');
 }
 
-it.each(WIDGET_STATES)('draws the state %s', async (state) => {
+test.each(WIDGET_STATES)('draws the state %s', async (state) => {
   await publishDays(widgetContents[state]);
 
   expect(await drawTexts()).toEqual(expectedWidgetTexts[state]);
 });
 
-it('redraws the widgets on the home screen after publishing', async () => {
+test('redraws the widgets on the home screen after publishing', async () => {
   await publishDays(widgetContents.none);
 
   expect(requestWidgetUpdate).toHaveBeenLastCalledWith({
@@ -71,7 +71,7 @@ it('redraws the widgets on the home screen after publishing', async () => {
   });
 });
 
-it('links each row to its request, and the rest to the Deadlines tab', async () => {
+test('links each row to its request, and the rest to the Deadlines tab', async () => {
   await publishDays(widgetContents.threeDeadlines);
 
   expect(listPropValues((await drawWidget()).light, 'clickActionData')).toEqual([
@@ -82,7 +82,7 @@ it('links each row to its request, and the rest to the Deadlines tab', async () 
   ]);
 });
 
-it('labels each row for a screen reader', async () => {
+test('labels each row for a screen reader', async () => {
   await publishDays(widgetContents.threeDeadlines);
 
   expect(listPropValues((await drawWidget()).light, 'accessibilityLabel')).toContain(
@@ -90,20 +90,20 @@ it('labels each row for a screen reader', async () => {
   );
 });
 
-it('has a light and a dark look', async () => {
+test('has a light and a dark look', async () => {
   expect(await drawWidget()).toMatchObject({
     light: { props: { backgroundColor: lightColors.surface } },
     dark: { props: { backgroundColor: darkColors.surface } },
   });
 });
 
-it('drops the heading at the minimum height', async () => {
+test('drops the heading at the minimum height', async () => {
   await publishDays(widgetContents.threeDeadlines);
 
   expect(await drawTexts(110)).not.toContain('Deadlines');
 });
 
-it.each([
+test.each([
   ['2027-01-12T04:59:00Z', 'threeDeadlines'],
   ['2027-01-12T05:00:00Z', 'none'],
 ] as const)('at %s draws the content of the local day', async (now, expectedState) => {
@@ -113,14 +113,14 @@ it.each([
   expect(await drawTexts()).toEqual(expectedWidgetTexts[expectedState]);
 });
 
-it('asks to open the app after the last day of the snapshot', async () => {
+test('asks to open the app after the last day of the snapshot', async () => {
   await publishDays(widgetContents.threeDeadlines);
   jest.setSystemTime(new Date('2027-01-12T15:00:00Z'));
 
   expect(await drawTexts()).toContain('Open Onrecord');
 });
 
-it('asks to open the app when the snapshot file is truncated', async () => {
+test('asks to open the app when the snapshot file is truncated', async () => {
   mockFileText = '{"days":[';
 
   expect(await drawTexts()).toContain('Open Onrecord');

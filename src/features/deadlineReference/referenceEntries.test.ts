@@ -9,7 +9,7 @@ function listEntries(planType: PlanType | null, searchText = '') {
 }
 
 describe('the bundled file', () => {
-  it('has every field in every entry', () => {
+  test('has every field in every entry', () => {
     const text = z.string().min(1);
     const entrySchema = z.strictObject({
       id: text,
@@ -24,17 +24,17 @@ describe('the bundled file', () => {
     expect(z.array(entrySchema).safeParse(REFERENCE_ENTRIES).error).toBeUndefined();
   });
 
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(new Set(REFERENCE_ENTRIES.map(({ id }) => id)).size).toBe(REFERENCE_ENTRIES.length);
   });
 
-  it.each(PLAN_TYPES)('covers the main subjects for %s', (planType) => {
+  test.each(PLAN_TYPES)('covers the main subjects for %s', (planType) => {
     const subjects = ['decision', 'appeal', 'outside review', 'complaint', 'step therapy'];
 
     expect(subjects.filter((subject) => listEntries(planType, subject).length === 0)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['private_appeal_filing', 'At least 180 days'],
     ['fee_for_service_hearing_filing', 'At most 90 days'],
     ['managed_appeal_filing', '60 days'],
@@ -44,30 +44,30 @@ describe('the bundled file', () => {
 });
 
 describe('listReferenceSections', () => {
-  it('groups one plan type by who must act, the patient first', () => {
+  test('groups one plan type by who must act, the patient first', () => {
     expect(listReferenceSections('tricare', '')).toMatchObject([
       { planType: 'tricare', actor: 'patient' },
       { planType: 'tricare', actor: 'plan' },
     ]);
   });
 
-  it('lists every plan type when none is selected', () => {
+  test('lists every plan type when none is selected', () => {
     const planTypes = new Set(listReferenceSections(null, '').map(({ planType }) => planType));
 
     expect([...planTypes]).toEqual(PLAN_TYPES);
   });
 
-  it('needs every word, in any order and case', () => {
+  test('needs every word, in any order and case', () => {
     expect(listEntries('medicare_part_d', ' URGENT  tier ')).toMatchObject([
       { id: 'part_d_exception_urgent' },
     ]);
   });
 
-  it('matches the name of the plan type', () => {
+  test('matches the name of the plan type', () => {
     expect(listEntries(null, 'tricare hearing')).toMatchObject([{ id: 'tricare_hearing_filing' }]);
   });
 
-  it('returns no section when nothing matches', () => {
+  test('returns no section when nothing matches', () => {
     expect(listReferenceSections(null, 'zebra')).toEqual([]);
   });
 });

@@ -10,19 +10,19 @@ async function renderSampleRecords(initialUrl: string) {
   await renderApp(app, initialUrl);
 }
 
-it('lists a deadline that is more than 60 days ahead', async () => {
+test('lists a deadline that is more than 60 days ahead', async () => {
   await renderSampleRecords('/deadlines');
   const name = 'Approval ends, 174 days left, Physical therapy · Mom, Sunday, July 4';
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
-it('opens the request of a deadline', async () => {
+test('opens the request of a deadline', async () => {
   await renderSampleRecords('/deadlines');
   await pressButton(/^Decision due, Overdue 2 days/);
   expect(await screen.findByText('Decision due · Overdue 2 days')).toBeOnTheScreen();
 });
 
-it('links from the follow-up banner of a request to its communication', async () => {
+test('links from the follow-up banner of a request to its communication', async () => {
   await renderSampleRecords(`/request/${SAMPLE_IDS.wheelchairRequest}`);
   await pressButton('View note');
   expect(await screen.findByRole('heading', { name: /Lakeside Mobility/ })).toBeOnTheScreen();

@@ -34,7 +34,7 @@ async function runDeleteAction(rowName: RegExp): Promise<void> {
 }
 
 describe('deleting', () => {
-  it('can be undone above the free cap', async () => {
+  test('can be undone above the free cap', async () => {
     await addTreatment(app.database, { name: 'Lumbar MRI' });
     await endPro(app);
     await openTreatmentList();
@@ -46,7 +46,7 @@ describe('deleting', () => {
     expect(await screen.findByText('Lumbar MRI')).toBeOnTheScreen();
   });
 
-  it('reports a failure', async () => {
+  test('reports a failure', async () => {
     await openTreatmentList();
     app.databaseFile.failStatementAt(0);
 
@@ -57,7 +57,7 @@ describe('deleting', () => {
 });
 
 describe('Recently Deleted', () => {
-  it('names the deleted parent before restoring it', async () => {
+  test('names the deleted parent before restoring it', async () => {
     await deleteByType('communication');
     await deleteByType('treatment');
     await renderApp(app, '/recently-deleted');
@@ -67,7 +67,7 @@ describe('Recently Deleted', () => {
     expect(await screen.findByText(/This belongs to “Adalimumab”/)).toBeOnTheScreen();
   });
 
-  it('opens the Pro page when a restore would exceed a cap', async () => {
+  test('opens the Pro page when a restore would exceed a cap', async () => {
     await deleteByType('treatment');
     await addTreatment(app.database, { name: 'Lumbar MRI' });
     await endPro(app);
@@ -78,10 +78,21 @@ describe('Recently Deleted', () => {
     expect(
       await screen.findByText(/Restoring this would go over.*one treatment/),
     ).toBeOnTheScreen();
+  });
+
+  test('keeps the item deleted when a restore would exceed a cap', async () => {
+    await deleteByType('treatment');
+    await addTreatment(app.database, { name: 'Lumbar MRI' });
+    await endPro(app);
+    await renderApp(app, '/recently-deleted');
+
+    await pressButton('Restore Adalimumab');
+    await screen.findByText(/Restoring this would go over/);
+
     expect(await app.database.read(listDeletedBatches)).toHaveLength(1);
   });
 
-  it('says that Delete now includes items deleted earlier', async () => {
+  test('says that Delete now includes items deleted earlier', async () => {
     await deleteByType('denial');
     await deleteByType('treatment');
     await renderApp(app, '/recently-deleted');
@@ -91,7 +102,7 @@ describe('Recently Deleted', () => {
     expect(await screen.findByText(/including 1 other item/)).toBeOnTheScreen();
   });
 
-  it('purges an item after confirmation', async () => {
+  test('purges an item after confirmation', async () => {
     await deleteByType('attachment');
     await renderApp(app, '/recently-deleted');
 
@@ -103,7 +114,7 @@ describe('Recently Deleted', () => {
 });
 
 describe('Delete all data', () => {
-  it('deletes nothing when cancelled', async () => {
+  test('deletes nothing when cancelled', async () => {
     await renderApp(app, '/settings');
 
     await pressButton(/Delete all data/);
@@ -113,7 +124,7 @@ describe('Delete all data', () => {
     expect(await app.database.read(listTreatments)).toHaveLength(1);
   });
 
-  it('deletes the records after confirmation', async () => {
+  test('deletes the records after confirmation', async () => {
     await renderApp(app, '/settings');
 
     await pressButton(/Delete all data/);

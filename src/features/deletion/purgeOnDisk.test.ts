@@ -20,7 +20,7 @@ function listFilesContaining(text: string): string[] {
   );
 }
 
-it('leaves no purged text in the database file or its write-ahead log', async () => {
+test('leaves no purged text in the database file or its write-ahead log', async () => {
   const databaseFile = createDiskDatabaseFile(path.join(directory, 'onrecord.db'));
   const database = await createTestDatabase({ databaseFile });
   const id = await addTreatment(database, { name: 'Adalimumab' });

@@ -58,46 +58,51 @@ describe.each([
   ['purgeBatches', async () => purgeBatches(dependencies, [await deleteByType('treatment')])],
   ['deleteAllData', () => deleteAllData(dependencies)],
 ])('%s', (_name, purge) => {
-  it('removes records, status changes, drafts and reminders', async () => {
+  test('removes records, status changes, drafts and reminders', async () => {
     await purge();
     expect(await listAllRows()).toEqual([]);
   });
 
-  it('removes attachments, thumbnails and the files of drafts', async () => {
+  test('removes attachments, thumbnails and the files of drafts', async () => {
     await purge();
     expect(await dependencies.fileStore.listStored()).toEqual([]);
   });
 
-  it('removes cached copies', async () => {
+  test('removes cached copies', async () => {
     await purge();
     expect(dependencies.fileStore.listCached()).toEqual([]);
   });
 
-  it('reports a file that remains, and removes the others', async () => {
+  test('reports a file that remains', async () => {
     jest.spyOn(dependencies.fileStore, 'remove').mockRejectedValueOnce(new Error('I/O error'));
     expect(await purge()).toBe('files_remain');
+  });
+
+  test('removes the other files when one removal fails', async () => {
+    jest.spyOn(dependencies.fileStore, 'remove').mockRejectedValueOnce(new Error('I/O error'));
+    await purge();
     expect(await dependencies.fileStore.listStored()).toHaveLength(1);
   });
 
-  it('reports a cache that remains', async () => {
+  test('reports a cache that remains', async () => {
     jest.spyOn(dependencies.fileStore, 'clearCache').mockRejectedValue(new Error('I/O error'));
     expect(await purge()).toBe('files_remain');
   });
 });
 
-it('purgeBatches keeps the files of other records', async () => {
+test('purgeBatches keeps the files of other records', async () => {
   await purgeBatches(dependencies, [await deleteByType('denial')]);
   expect(await dependencies.fileStore.listStored()).toEqual(['scan-page.jpg']);
 });
 
-it('deleteAllData removes the copy of a damaged database', async () => {
+test('deleteAllData removes the copy of a damaged database', async () => {
   const removeDamagedCopies = jest.spyOn(dependencies.databaseFile, 'removeDamagedCopies');
   await deleteAllData(dependencies);
   expect(removeDamagedCopies).toHaveBeenCalled();
 });
 
 describe('purgeExpiredRecords', () => {
-  it.each([
+  test.each([
     ['keeps a record for 30 days', 30 * millisecondsInDay, 1],
     ['purges a record after 30 days', 30 * millisecondsInDay + 1, 0],
   ])('%s', async (_title, age, expectedBatchCount) => {
@@ -107,7 +112,7 @@ describe('purgeExpiredRecords', () => {
     expect(await dependencies.database.read(listDeletedBatches)).toHaveLength(expectedBatchCount);
   });
 
-  it('keeps a call that was restored from a deleted treatment, and its parents', async () => {
+  test('keeps a call that was restored from a deleted treatment, and its parents', async () => {
     const rowsBefore = await listAllRows();
     const callBatchId = await deleteByType('communication');
     await deleteByType('treatment');

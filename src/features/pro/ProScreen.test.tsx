@@ -19,12 +19,12 @@ async function buyLifetime(): Promise<void> {
   await pressButton('Get Lifetime for $39.99');
 }
 
-it('states the renewal terms with the price from the store', async () => {
+test('states the renewal terms with the price from the store', async () => {
   await renderApp(app, '/pro');
   expect(await screen.findByText(/Monthly renews at \$3\.99 each month/)).toBeOnTheScreen();
 });
 
-it('loads the prices on Retry after the store was unreachable', async () => {
+test('loads the prices on Retry after the store was unreachable', async () => {
   app.billing.setMode('unreachable');
   await renderApp(app, '/pro');
   await screen.findByText('The store can’t be reached');
@@ -35,14 +35,14 @@ it('loads the prices on Retry after the store was unreachable', async () => {
   expect(await screen.findByText('$39.99')).toBeOnTheScreen();
 });
 
-it('buys the selected plan', async () => {
+test('buys the selected plan', async () => {
   await renderApp(app, '/pro');
   await chooseOption(/Monthly/);
   await pressButton('Subscribe for $3.99 / month');
   expect(await screen.findByText('Monthly subscription.')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['cancel', 'Purchase cancelled'],
   ['refuse', 'The store declined the purchase'],
   ['pending', 'Waiting for approval'],
@@ -53,7 +53,7 @@ it.each([
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
-it('turns Pro on when a pending purchase is approved', async () => {
+test('turns Pro on when a pending purchase is approved', async () => {
   app.billing.setMode('pending');
   await renderApp(app, '/pro');
   await buyLifetime();
@@ -65,13 +65,13 @@ it('turns Pro on when a pending purchase is approved', async () => {
   expect(screen.queryByText('Waiting for approval')).toBeNull();
 });
 
-it('continues to the interrupted form after a purchase', async () => {
+test('continues to the interrupted form after a purchase', async () => {
   await renderApp(app, '/pro?cap=treatment&next=%2Ftreatment%2Fnew');
   await buyLifetime();
   expect(await screen.findByRole('button', { name: 'Save treatment' })).toBeOnTheScreen();
 });
 
-it('restores an earlier purchase', async () => {
+test('restores an earlier purchase', async () => {
   await renderApp(app, '/pro');
   await screen.findByText('$39.99');
   app.billing.setOwnedProduct('lifetime');
@@ -79,13 +79,13 @@ it('restores an earlier purchase', async () => {
   expect(await screen.findByText('Purchase restored')).toBeOnTheScreen();
 });
 
-it('says when there is nothing to restore', async () => {
+test('says when there is nothing to restore', async () => {
   await renderApp(app, '/pro');
   await pressButton('Restore purchases');
   expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
 });
 
-it('takes a Monthly subscriber who buys Lifetime to the subscription settings', async () => {
+test('takes a Monthly subscriber who buys Lifetime to the subscription settings', async () => {
   app.billing.setOwnedProduct('monthly');
   await renderApp(app, '/pro');
   await screen.findByText('Monthly subscription.');
@@ -97,14 +97,14 @@ it('takes a Monthly subscriber who buys Lifetime to the subscription settings', 
   await waitFor(() => expect(app.billing.getSubscriptionSettingsOpenCount()).toBe(1));
 });
 
-it('says that Pro has ended', async () => {
+test('says that Pro has ended', async () => {
   const formerProApp = await createTestApp({ isPro: true });
   await endPro(formerProApp);
   await renderApp(formerProApp, '/pro');
   expect(await screen.findByText('Pro has ended')).toBeOnTheScreen();
 });
 
-it('shows the cached status while the store has not answered', async () => {
+test('shows the cached status while the store has not answered', async () => {
   const proApp = await createTestApp({ isPro: true });
   jest.spyOn(proApp.billing, 'getEntitlement').mockReturnValue(new Promise(() => {}));
   await renderApp(proApp, '/pro');

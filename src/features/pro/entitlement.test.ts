@@ -25,20 +25,20 @@ beforeEach(() => {
 });
 
 describe('refreshEntitlement', () => {
-  it('grants Pro that the store reports', async () => {
+  test('grants Pro that the store reports', async () => {
     services.billing.setOwnedProduct('monthly');
     await refreshEntitlement(services);
     expect(await readIsPro(services)).toBe(true);
   });
 
-  it('ends Pro after a successful query', async () => {
+  test('ends Pro after a successful query', async () => {
     await purchaseProduct(services, 'lifetime');
     services.billing.setOwnedProduct(null);
     await refreshEntitlement(services);
     expect(await readIsPro(services)).toBe(false);
   });
 
-  it('never ends Pro after a failed query', async () => {
+  test('never ends Pro after a failed query', async () => {
     await purchaseProduct(services, 'monthly');
     services.billing.setOwnedProduct(null);
     services.billing.setMode('unreachable');
@@ -46,7 +46,7 @@ describe('refreshEntitlement', () => {
     expect(await readIsPro(services)).toBe(true);
   });
 
-  it('does not extend the offline allowance after a failed query', async () => {
+  test('does not extend the offline allowance after a failed query', async () => {
     await purchaseProduct(services, 'monthly');
     services.billing.setMode('unreachable');
     services.clock.advanceBy(39 * millisecondsInDay);
@@ -54,7 +54,7 @@ describe('refreshEntitlement', () => {
     expect(await readIsPro(services)).toBe(false);
   });
 
-  it('keeps a purchase that completed during the query', async () => {
+  test('keeps a purchase that completed during the query', async () => {
     const answerAfterPurchase = async (): Promise<StoreEntitlement> => {
       await purchaseProduct(services, 'lifetime');
       return NO_ENTITLEMENT;
@@ -66,7 +66,7 @@ describe('refreshEntitlement', () => {
 });
 
 describe('purchaseProduct', () => {
-  it.each(['cancel', 'refuse', 'pending', 'unreachable'] as const)(
+  test.each(['cancel', 'refuse', 'pending', 'unreachable'] as const)(
     'grants nothing in mode %s',
     async (mode) => {
       services.billing.setMode(mode);
@@ -77,13 +77,13 @@ describe('purchaseProduct', () => {
 });
 
 describe('restorePurchases', () => {
-  it('grants an earlier purchase', async () => {
+  test('grants an earlier purchase', async () => {
     services.billing.setOwnedProduct('lifetime');
     await restorePurchases(services);
     expect(await readIsPro(services)).toBe(true);
   });
 
-  it('keeps Pro when the store is unreachable', async () => {
+  test('keeps Pro when the store is unreachable', async () => {
     await purchaseProduct(services, 'lifetime');
     services.billing.setMode('unreachable');
     await restorePurchases(services);
@@ -91,7 +91,7 @@ describe('restorePurchases', () => {
   });
 });
 
-it('treats an unreadable cache as the free tier', async () => {
+test('treats an unreadable cache as the free tier', async () => {
   await services.keyValueStore.setItem('entitlement', '{"isPro":');
   expect(await readIsPro(services)).toBe(false);
 });

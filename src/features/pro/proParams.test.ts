@@ -1,14 +1,14 @@
 import { parseProParams } from './proParams';
 
-it('keeps a path inside the app', () => {
+test('keeps a path inside the app', () => {
   const next = '/request/new?treatmentId=1';
   expect(parseProParams({ next }).next).toBe(next);
 });
 
-it.each(['https://example.com', '//example.com', 'tel:5550142'])('drops next=%s', (next) => {
+test.each(['https://example.com', '//example.com', 'tel:5550142'])('drops next=%s', (next) => {
   expect(parseProParams({ next }).next).toBeNull();
 });
 
-it('drops an unknown cap', () => {
+test('drops an unknown cap', () => {
   expect(parseProParams({ cap: 'denial' }).cap).toBeNull();
 });

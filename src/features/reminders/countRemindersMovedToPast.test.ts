@@ -10,15 +10,15 @@ function buildReminders(daysLeft: number, now = '2027-01-11T15:00:00.000Z'): Ope
   return [{ id: 'reminder-1', deadline, leadDays: 3, active: !fireTime.isPast, ...fireTime }];
 }
 
-it('counts a reminder that an earlier due date puts in the past', () => {
+test('counts a reminder that an earlier due date puts in the past', () => {
   expect(countRemindersMovedToPast(buildReminders(10), buildReminders(1))).toBe(1);
 });
 
-it('ignores an edit that keeps the reminder in the future', () => {
+test('ignores an edit that keeps the reminder in the future', () => {
   expect(countRemindersMovedToPast(buildReminders(10), buildReminders(5))).toBe(0);
 });
 
-it('ignores a reminder that has fired', () => {
+test('ignores a reminder that has fired', () => {
   const afterFiring = buildReminders(10, '2027-01-19T15:00:00.000Z');
 
   expect(countRemindersMovedToPast(buildReminders(10), afterFiring)).toBe(0);

@@ -40,7 +40,7 @@ describe('with one scheduled reminder', () => {
     await reconcileReminders(fixture);
   });
 
-  it('names the kind and the date, and no treatment, person or insurer', () => {
+  test('names the kind and the date, and no treatment, person or insurer', () => {
     expect(fixture.notifications.getScheduled()).toEqual([
       {
         id: expect.any(String),
@@ -52,50 +52,56 @@ describe('with one scheduled reminder', () => {
     ]);
   });
 
-  it('stores the id of the notification', async () => {
+  test('stores the id of the notification', async () => {
     const [notificationId] = await fixture.notifications.listScheduledIds();
 
     expect(await listRows()).toMatchObject([{ active: true, notificationId }]);
   });
 
-  it('follows an edited due date', async () => {
+  test('follows an edited due date', async () => {
     await setDecisionDueOn(requestId, '2027-02-01');
 
     expect(await reconcileAndListFireTimes()).toEqual(['2027-01-29T14:00:00.000Z']);
   });
 
-  it('cancels it when an edited due date moves it to earlier today', async () => {
+  test('cancels it when an edited due date moves it to earlier today', async () => {
     await setDecisionDueOn(requestId, '2027-01-14');
 
     expect(await reconcileAndListFireTimes()).toEqual([]);
+  });
+
+  test('stores it as inactive when an edited due date moves it to earlier today', async () => {
+    await setDecisionDueOn(requestId, '2027-01-14');
+    await reconcileReminders(fixture);
+
     expect(await listRows()).toMatchObject([{ active: false, dueOn: '2027-01-14' }]);
   });
 
-  it('follows a time zone change', async () => {
+  test('follows a time zone change', async () => {
     fixture.clock.setTimeZone('Pacific/Honolulu');
 
     expect(await reconcileAndListFireTimes()).toEqual(['2027-01-18T19:00:00.000Z']);
   });
 
-  it('keeps a notification that the system is late in delivering', async () => {
+  test('keeps a notification that the system is late in delivering', async () => {
     fixture.clock.setNow('2027-01-18T14:20:00.000Z');
 
     expect(await reconcileAndListFireTimes()).toEqual([FIRE_AT]);
   });
 
-  it('cancels it when reminders are turned off', async () => {
+  test('cancels it when reminders are turned off', async () => {
     await updateSettings(fixture.keyValueStore, { remindersEnabled: false });
 
     expect(await reconcileAndListFireTimes()).toEqual([]);
   });
 
-  it('cancels it when permission is revoked', async () => {
+  test('cancels it when permission is revoked', async () => {
     fixture.notifications.setMode('refuse');
 
     expect(await reconcileAndListFireTimes()).toEqual([]);
   });
 
-  it('schedules it again when permission returns', async () => {
+  test('schedules it again when permission returns', async () => {
     fixture.notifications.setMode('refuse');
     await reconcileReminders(fixture);
     fixture.notifications.setMode('granted');
@@ -103,7 +109,7 @@ describe('with one scheduled reminder', () => {
     expect(await reconcileAndListFireTimes()).toEqual([FIRE_AT]);
   });
 
-  it('cancels it when the treatment is deleted', async () => {
+  test('cancels it when the treatment is deleted', async () => {
     await fixture.database.write((session) =>
       deleteRecord(session, 'treatment', fixture.treatmentId),
     );
@@ -112,7 +118,7 @@ describe('with one scheduled reminder', () => {
     expect(await listRows()).toMatchObject([{ active: false, notificationId: null }]);
   });
 
-  it('schedules it again when the treatment is restored', async () => {
+  test('schedules it again when the treatment is restored', async () => {
     const batchId = await fixture.database.write((session) =>
       deleteRecord(session, 'treatment', fixture.treatmentId),
     );
@@ -123,7 +129,7 @@ describe('with one scheduled reminder', () => {
   });
 });
 
-it('schedules exactly three reminders after the system has lost them', async () => {
+test('schedules exactly three reminders after the system has lost them', async () => {
   await fixture.addRemindedRequest('2027-01-21', 0, 1, 3);
   await reconcileReminders(fixture);
   await fixture.notifications.cancel(await fixture.notifications.listScheduledIds());
@@ -133,7 +139,7 @@ it('schedules exactly three reminders after the system has lost them', async () 
   expect(await reconcileAndListFireTimes()).toHaveLength(3);
 });
 
-it('cancels only the reminder of the appeal deadline once the appeal is filed', async () => {
+test('cancels only the reminder of the appeal deadline once the appeal is filed', async () => {
   const { database, treatmentId } = fixture;
   await fixture.addRemindedRequest('2027-01-21', 0);
   const requestId = await addRequest(database, treatmentId);
@@ -158,14 +164,14 @@ describe('with 80 reminders on consecutive days from January 12', () => {
     }
   });
 
-  it('schedules the nearest 50', async () => {
+  test('schedules the nearest 50', async () => {
     const fireTimes = await reconcileAndListFireTimes();
 
     expect(fireTimes).toHaveLength(50);
     expect(fireTimes.at(-1)).toBe('2027-03-02T14:00:00.000Z');
   });
 
-  it('schedules later ones as earlier ones pass', async () => {
+  test('schedules later ones as earlier ones pass', async () => {
     await reconcileReminders(fixture);
     fixture.clock.setNow('2027-01-14T12:00:00.000Z');
 

@@ -25,13 +25,13 @@ async function reconcileAndLoadOverview() {
   return overview;
 }
 
-it('turns reminders on with the first reminder', async () => {
+test('turns reminders on with the first reminder', async () => {
   await addReminder(fixture, { deadline, leadDays: 3 });
 
   expect(await readSettings(fixture.keyValueStore)).toMatchObject({ remindersEnabled: true });
 });
 
-it('activates the first reminder when the prompt is accepted', async () => {
+test('activates the first reminder when the prompt is accepted', async () => {
   await addReminder(fixture, { deadline, leadDays: 3 });
 
   expect(await reconcileAndLoadOverview()).toMatchObject({
@@ -40,7 +40,7 @@ it('activates the first reminder when the prompt is accepted', async () => {
   });
 });
 
-it('leaves reminders off for a later reminder', async () => {
+test('leaves reminders off for a later reminder', async () => {
   await fixture.addRemindedRequest('2027-02-01', 1);
 
   await addReminder(fixture, { deadline, leadDays: 3 });
@@ -48,7 +48,7 @@ it('leaves reminders off for a later reminder', async () => {
   expect(await reconcileAndLoadOverview()).toMatchObject({ problem: 'disabled' });
 });
 
-it('reports a reminder that the system rejects', async () => {
+test('reports a reminder that the system rejects', async () => {
   fixture.notifications.setMode('failing');
 
   await addReminder(fixture, { deadline, leadDays: 3 });
@@ -59,6 +59,6 @@ it('reports a reminder that the system rejects', async () => {
   });
 });
 
-it('reports no problem before the first reminder', async () => {
+test('reports no problem before the first reminder', async () => {
   expect(await reconcileAndLoadOverview()).toEqual({ problem: null, reminders: [] });
 });

@@ -38,7 +38,7 @@ test('a double tap on Save adds one attachment', async () => {
   expect(await fixture.listRows()).toMatchObject([{ pages: 2 }]);
 });
 
-test('a failed save says so and keeps the pages', async () => {
+test('a failed save keeps the pages', async () => {
   await reviewPages(2);
   fixture.app.pdfPrinter.setMode('fail');
 

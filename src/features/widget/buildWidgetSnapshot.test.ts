@@ -28,7 +28,7 @@ function listBadges(deadlines: OpenDeadline[], dayOffset = 0) {
 }
 
 describe('rows', () => {
-  it('have a title, a date, the days left and a link to the request', () => {
+  test('have a title, a date, the days left and a link to the request', () => {
     expect(listRows(buildSnapshot(buildDeadlines(5)))).toEqual([
       {
         title: 'Appeal deadline',
@@ -40,7 +40,7 @@ describe('rows', () => {
     ]);
   });
 
-  it('link to the communication when it has no request', () => {
+  test('link to the communication when it has no request', () => {
     const followUp = buildOpenDeadline(1, {
       kind: 'follow_up',
       ownerId: 'call-1',
@@ -50,13 +50,13 @@ describe('rows', () => {
     expect(listRows(buildSnapshot([followUp]))[0]?.url).toBe('onrecord:///communication/call-1');
   });
 
-  it('read "Answer due" for a filed case', () => {
+  test('read "Answer due" for a filed case', () => {
     const filedCase = buildOpenDeadline(1, { kind: 'case_due', caseType: 'appeal', isFiled: true });
 
     expect(listRows(buildSnapshot([filedCase]))[0]?.title).toBe('Answer due');
   });
 
-  it('are the next three deadlines, however far ahead', () => {
+  test('are the next three deadlines, however far ahead', () => {
     expect(listBadges(buildDeadlines(0, 1, 200, 300))).toEqual([
       'Due today',
       '1 day left',
@@ -64,13 +64,13 @@ describe('rows', () => {
     ]);
   });
 
-  it('are replaced by a message when no deadline is open', () => {
+  test('are replaced by a message when no deadline is open', () => {
     expect(buildSnapshot([]).days[0]?.content).toMatchObject({ title: 'No open deadlines' });
   });
 });
 
 describe('overdue deadlines', () => {
-  it('share one row while upcoming ones can fill the rest', () => {
+  test('share one row while upcoming ones can fill the rest', () => {
     expect(listRows(buildSnapshot(buildDeadlines(-9, -5, -2, 1, 4)))).toMatchObject([
       {
         title: '3 deadlines',
@@ -83,7 +83,7 @@ describe('overdue deadlines', () => {
     ]);
   });
 
-  it('take the rows that upcoming ones leave free', () => {
+  test('take the rows that upcoming ones leave free', () => {
     expect(listBadges(buildDeadlines(-5, -2, 1))).toEqual([
       'Overdue 5 days',
       'Overdue 2 days',
@@ -91,7 +91,7 @@ describe('overdue deadlines', () => {
     ]);
   });
 
-  it('are counted in the last of their rows when they do not fit', () => {
+  test('are counted in the last of their rows when they do not fit', () => {
     expect(listRows(buildSnapshot(buildDeadlines(-9, -5, -2, -1)))[2]?.title).toBe(
       '2 more deadlines',
     );
@@ -99,34 +99,34 @@ describe('overdue deadlines', () => {
 });
 
 describe('later days', () => {
-  it('are consecutive from today', () => {
+  test('are consecutive from today', () => {
     const dates = buildSnapshot([]).days.map((day) => day.date);
 
     expect(new Set(dates).size).toBe(SNAPSHOT_DAY_COUNT);
     expect([dates[0], dates.at(-1)]).toEqual(['2027-01-11', '2027-03-11']);
   });
 
-  it('show a deadline 3 days away as overdue 4 days later', () => {
+  test('show a deadline 3 days away as overdue 4 days later', () => {
     expect(listBadges(buildDeadlines(3), 4)).toEqual(['Overdue 1 day']);
   });
 
-  it('drop an approval once it has expired', () => {
+  test('drop an approval once it has expired', () => {
     expect(listBadges([buildOpenDeadline(3, { kind: 'approval_end' })], 4)).toEqual([]);
   });
 });
 
 describe('privacy', () => {
-  it('names no treatment or person by default', () => {
+  test('names no treatment or person by default', () => {
     expect(JSON.stringify(buildSnapshot(buildDeadlines(5)))).not.toMatch(/Adalimumab|Mom/);
   });
 
-  it('adds the treatment name when the user has turned that on', () => {
+  test('adds the treatment name when the user has turned that on', () => {
     const snapshot = buildSnapshot(buildDeadlines(5), { showsTreatmentNames: true });
 
     expect(listRows(snapshot)[0]?.detail).toBe('Jan 16 · Adalimumab');
   });
 
-  it('counts the deadlines while the lock is on', () => {
+  test('counts the deadlines while the lock is on', () => {
     const snapshot = buildSnapshot(buildDeadlines(-2, 0, 7, 8), { isLockEnabled: true });
 
     expect(snapshot.days[0]?.content).toEqual({
@@ -139,7 +139,7 @@ describe('privacy', () => {
     });
   });
 
-  it('stores no name, title, date or id on any day while the lock is on', () => {
+  test('stores no name, title, date or id on any day while the lock is on', () => {
     const snapshot = buildSnapshot(buildDeadlines(5), {
       isLockEnabled: true,
       showsTreatmentNames: true,

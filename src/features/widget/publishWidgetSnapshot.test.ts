@@ -1,7 +1,7 @@
 import { createReminderFixture } from '../../../test/createReminderFixture';
 import { publishWidgetSnapshot } from './publishWidgetSnapshot';
 
-it.each([
+test.each([
   ['off', 'deadlines'],
   ['on', 'counts'],
   ['unreadable', 'counts'],

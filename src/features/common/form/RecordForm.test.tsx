@@ -64,11 +64,18 @@ test('a double tap saves once', async () => {
   expect(await app.database.read(listTreatments)).toHaveLength(1);
 });
 
-test('a failed save says so and keeps what was typed', async () => {
+test('a failed save shows an error', async () => {
   const app = await typeTreatmentName();
   app.databaseFile.failStatementAt(0);
   await pressButton('Save treatment');
   expect(await screen.findByText(/This could not be saved/)).toBeVisible();
+});
+
+test('a failed save keeps the typed text', async () => {
+  const app = await typeTreatmentName();
+  app.databaseFile.failStatementAt(0);
+  await pressButton('Save treatment');
+  await screen.findByText(/This could not be saved/);
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Adalimumab');
 });
 
@@ -96,25 +103,38 @@ test('Discard leaves the form and removes the draft', async () => {
   expect(await readDraft(app)).toBeNull();
 });
 
-test('an unchanged form closes without a question', async () => {
+test('an unchanged form closes without a prompt', async () => {
   await renderApp(await createTestApp());
   navigateTo('/treatment/new');
   await pressButton('Close');
   expect(await screen.findByText('Add your first treatment')).toBeVisible();
 });
 
-test('Count days shows the weekday, and fills the field only when confirmed', async () => {
-  const app = await createTestApp();
-  const requestId = await addRequest(app.database, await addTreatment(app.database));
-  await renderApp(app, `/denial/new?requestId=${requestId}`);
-  await fillField('Decision date', '11/12/26');
-  await pressButton('Count days for Appeal deadline');
-  await fillField('Number of days', '65');
+describe('Count days', () => {
+  beforeEach(async () => {
+    const app = await createTestApp();
+    const requestId = await addRequest(app.database, await addTreatment(app.database));
+    await renderApp(app, `/denial/new?requestId=${requestId}`);
+    await fillField('Decision date', '11/12/26');
+    await pressButton('Count days for Appeal deadline');
+    await fillField('Number of days', '65');
+  });
 
-  expect(await screen.findByText('Saturday, January 16')).toBeVisible();
-  expect(
-    screen.getByLabelText('Appeal deadline', { includeHiddenElements: true }),
-  ).toHaveDisplayValue('');
-  await pressButton('Use this date');
-  expect(await screen.findByLabelText('Appeal deadline')).toHaveDisplayValue('Jan 16, 2027');
+  test('shows the weekday of the result', async () => {
+    expect(await screen.findByText('Saturday, January 16')).toBeVisible();
+  });
+
+  test('leaves the field empty until the date is confirmed', async () => {
+    await screen.findByText('Saturday, January 16');
+
+    expect(
+      screen.getByLabelText('Appeal deadline', { includeHiddenElements: true }),
+    ).toHaveDisplayValue('');
+  });
+
+  test('fills the field when the date is confirmed', async () => {
+    await pressButton('Use this date');
+
+    expect(await screen.findByLabelText('Appeal deadline')).toHaveDisplayValue('Jan 16, 2027');
+  });
 });
