@@ -116,7 +116,7 @@ function findViolations(before: StoredRecord[], after: StoredRecord[]) {
   };
 }
 
-it('keeps the record hierarchy intact through any sequence of operations', async () => {
+test('keeps the record hierarchy intact through any sequence of operations', async () => {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
     const clock = createFakeClock();
     const database = await createTestDatabase({ clock, createId: createSequentialIds() });

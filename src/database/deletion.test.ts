@@ -49,14 +49,14 @@ describe('deleteRecord', () => {
     expect(await listLiveTypes()).toEqual(expectedLiveTypes);
   });
 
-  it('rejects a record that is already deleted', async () => {
+  test('rejects a record that is already deleted', async () => {
     await deleteByType('request');
     await expect(deleteByType('denial')).rejects.toThrow(RecordNotFoundError);
   });
 });
 
 describe('restoreBatch', () => {
-  it.each(RECORD_TYPES)('reverses the deletion of a %s exactly', async (recordType) => {
+  test.each(RECORD_TYPES)('reverses the deletion of a %s exactly', async (recordType) => {
     const before = await dumpDatabase(database);
     clock.advanceBy(60_000);
     const batchId = await deleteByType(recordType);
@@ -64,14 +64,14 @@ describe('restoreBatch', () => {
     expect(await dumpDatabase(database)).toEqual(before);
   });
 
-  it('leaves a child that was deleted earlier', async () => {
+  test('leaves a child that was deleted earlier', async () => {
     await deleteByType('case');
     const batchId = await deleteByType('treatment');
     await database.write((session) => restoreBatch(session, batchId));
     expect(await listLiveTypes()).toEqual(RECORD_TYPES.filter((type) => type !== 'case'));
   });
 
-  it('restores the whole batch of each deleted parent', async () => {
+  test('restores the whole batch of each deleted parent', async () => {
     const batchId = await deleteByType('attachment');
     await deleteByType('request');
     await deleteByType('treatment');
@@ -81,14 +81,14 @@ describe('restoreBatch', () => {
 });
 
 describe('restoreBatchWithinCaps', () => {
-  it('restores up to the cap', async () => {
+  test('restores up to the cap', async () => {
     isPro = false;
     const batchId = await deleteByType('treatment');
     await database.write((session) => restoreBatchWithinCaps(session, batchId));
     expect(await listLiveTypes()).toEqual(RECORD_TYPES);
   });
 
-  it('counts the parents that the restore needs', async () => {
+  test('counts the parents that the restore needs', async () => {
     const batchId = await deleteByType('denial');
     await deleteByType('request');
     await addRequest(database, ids.treatment);
@@ -98,7 +98,7 @@ describe('restoreBatchWithinCaps', () => {
     ).rejects.toEqual(new CapReachedError('request'));
   });
 
-  it('restores an uncapped record while other types exceed their caps', async () => {
+  test('restores an uncapped record while other types exceed their caps', async () => {
     await addTreatment(database);
     isPro = false;
     const batchId = await deleteByType('denial');
@@ -108,7 +108,7 @@ describe('restoreBatchWithinCaps', () => {
 });
 
 describe('listDeletedBatches', () => {
-  it('lists one deletion as one batch with its descendant counts', async () => {
+  test('lists one deletion as one batch with its descendant counts', async () => {
     await addCommunication(database, ids.treatment);
     await deleteByType('treatment');
     const batches = await database.read(listDeletedBatches);
@@ -116,7 +116,7 @@ describe('listDeletedBatches', () => {
     expect(batches[0]?.descendantCounts).toContainEqual({ recordType: 'communication', count: 2 });
   });
 
-  it('lists the most recent deletion first', async () => {
+  test('lists the most recent deletion first', async () => {
     await deleteByType('denial');
     clock.advanceBy(1000);
     await deleteByType('reference');
@@ -124,14 +124,14 @@ describe('listDeletedBatches', () => {
     expect(batches.map(({ root }) => root.recordType)).toEqual(['reference', 'denial']);
   });
 
-  it('lists the ancestors from the parent to the treatment', async () => {
+  test('lists the ancestors from the parent to the treatment', async () => {
     await deleteByType('reference');
     const [batch] = await database.read(listDeletedBatches);
     const ancestorTypes = batch?.ancestors.map(({ recordType }) => recordType);
     expect(ancestorTypes).toEqual(['communication', 'request', 'treatment']);
   });
 
-  it.each([
+  test.each([
     ['2027-01-12T14:59:00Z', 30],
     ['2027-01-12T15:00:00Z', 29],
     ['2027-02-10T14:59:00Z', 1],
@@ -144,20 +144,20 @@ describe('listDeletedBatches', () => {
 });
 
 describe('purgeBatch', () => {
-  it('also purges descendants that were deleted earlier', async () => {
+  test('also purges descendants that were deleted earlier', async () => {
     await deleteByType('attachment');
     const batchId = await deleteByType('request');
     await database.write((session) => purgeBatch(session, batchId));
     expect(await database.read(listDeletedBatches)).toEqual([]);
   });
 
-  it('keeps the appeal of a purged denial', async () => {
+  test('keeps the appeal of a purged denial', async () => {
     const batchId = await deleteByType('denial');
     await database.write((session) => purgeBatch(session, batchId));
     expect(await findByType('case')).toMatchObject({ denialId: null });
   });
 
-  it('keeps the renewal of a purged request', async () => {
+  test('keeps the renewal of a purged request', async () => {
     const renewalId = await addRequest(database, ids.treatment, { previousRequestId: ids.request });
     const batchId = await deleteByType('request');
     await database.write((session) => purgeBatch(session, batchId));
@@ -166,7 +166,7 @@ describe('purgeBatch', () => {
   });
 });
 
-it('creates one record from two simultaneous saves at a cap', async () => {
+test('creates one record from two simultaneous saves at a cap', async () => {
   await deleteByType('treatment');
   isPro = false;
   const results = await Promise.allSettled([addTreatment(database), addTreatment(database)]);

@@ -41,12 +41,15 @@ function changeStatus(requestId: string, status: RecordedStatus, changedOn = '20
 }
 
 describe('decision_due', () => {
-  it.each(['submitted', 'pending'] as const)('is open while the request is %s', async (status) => {
-    const requestId = await addRequest(database, treatmentId, { status, decisionDueOn: DUE_ON });
-    expect(await listOwnerIds('decision_due')).toEqual([requestId]);
-  });
+  test.each(['submitted', 'pending'] as const)(
+    'is open while the request is %s',
+    async (status) => {
+      const requestId = await addRequest(database, treatmentId, { status, decisionDueOn: DUE_ON });
+      expect(await listOwnerIds('decision_due')).toEqual([requestId]);
+    },
+  );
 
-  it.each(['draft', 'approved', 'partially_approved', 'denied', 'withdrawn'] as const)(
+  test.each(['draft', 'approved', 'partially_approved', 'denied', 'withdrawn'] as const)(
     'is closed while the request is %s',
     async (status) => {
       await addRequest(database, treatmentId, { status, decisionDueOn: DUE_ON });
@@ -64,7 +67,7 @@ describe('appeal_deadline', () => {
     denialId = await addDenial(database, requestId, { appealDeadline: DUE_ON });
   });
 
-  it.each([
+  test.each([
     ['an appeal that is not filed', {}],
     ['an appeal whose filing date is tomorrow', { filedOn: '2027-01-12' }],
     ['a withdrawn appeal', { filedOn: '2027-01-05', outcome: 'withdrawn' }],
@@ -75,44 +78,44 @@ describe('appeal_deadline', () => {
     expect(await listOwnerIds('appeal_deadline')).toEqual([denialId]);
   });
 
-  it('is closed by an appeal that is filed today', async () => {
+  test('is closed by an appeal that is filed today', async () => {
     await addCase(database, requestId, { denialId, filedOn: '2027-01-11' });
     expect(await listOwnerIds('appeal_deadline')).toEqual([]);
   });
 
-  it('opens again when the filed appeal is deleted', async () => {
+  test('opens again when the filed appeal is deleted', async () => {
     const caseId = await addCase(database, requestId, { denialId, filedOn: '2027-01-05' });
     await database.write((session) => deleteRecord(session, 'case', caseId));
     expect(await listOwnerIds('appeal_deadline')).toEqual([denialId]);
   });
 
-  it('is closed when the appeal is waived', async () => {
+  test('is closed when the appeal is waived', async () => {
     await database.write((session) => setAppealWaived(session, denialId, true));
     expect(await listOwnerIds('appeal_deadline')).toEqual([]);
   });
 
-  it('opens again when the waiver is reversed', async () => {
+  test('opens again when the waiver is reversed', async () => {
     await database.write((session) => setAppealWaived(session, denialId, true));
     await database.write((session) => setAppealWaived(session, denialId, false));
     expect(await listOwnerIds('appeal_deadline')).toEqual([denialId]);
   });
 
-  it('is closed when the request is withdrawn', async () => {
+  test('is closed when the request is withdrawn', async () => {
     await changeStatus(requestId, 'withdrawn');
     expect(await listOwnerIds('appeal_deadline')).toEqual([]);
   });
 
-  it('is closed by an approval on the day of the denial', async () => {
+  test('is closed by an approval on the day of the denial', async () => {
     await changeStatus(requestId, 'approved', '2026-11-12');
     expect(await listOwnerIds('appeal_deadline')).toEqual([]);
   });
 
-  it('stays open after a partial approval', async () => {
+  test('stays open after a partial approval', async () => {
     await changeStatus(requestId, 'partially_approved');
     expect(await listOwnerIds('appeal_deadline')).toEqual([denialId]);
   });
 
-  it('is open for a denial that is later than the approval', async () => {
+  test('is open for a denial that is later than the approval', async () => {
     await changeStatus(requestId, 'approved', '2026-12-01');
     const laterDenial = { decidedOn: '2026-12-20', appealDeadline: DUE_ON };
     const laterDenialId = await addDenial(database, requestId, laterDenial);
@@ -127,17 +130,17 @@ describe('appeal_deadline', () => {
       secondDenialId = await addDenial(database, requestId, fields);
     });
 
-    it('closes only the denial that an appeal links to', async () => {
+    test('closes only the denial that an appeal links to', async () => {
       await addCase(database, requestId, { denialId, filedOn: '2027-01-05' });
       expect(await listOwnerIds('appeal_deadline')).toEqual([secondDenialId]);
     });
 
-    it('assigns an unlinked appeal of December 19 to the first denial', async () => {
+    test('assigns an unlinked appeal of December 19 to the first denial', async () => {
       await addCase(database, requestId, { filedOn: '2026-12-19' });
       expect(await listOwnerIds('appeal_deadline')).toEqual([secondDenialId]);
     });
 
-    it('assigns an unlinked appeal of December 20 to the second denial', async () => {
+    test('assigns an unlinked appeal of December 20 to the second denial', async () => {
       await addCase(database, requestId, { filedOn: '2026-12-20' });
       expect(await listOwnerIds('appeal_deadline')).toEqual([denialId]);
     });
@@ -151,7 +154,7 @@ describe('case_due', () => {
     requestId = await addRequest(database, treatmentId);
   });
 
-  it.each([
+  test.each([
     [null, false],
     ['2027-01-05', true],
   ])('is open with filedOn %s, and reports isFiled %s', async (filedOn, isFiled) => {
@@ -159,12 +162,15 @@ describe('case_due', () => {
     expect(await database.read(listOpenDeadlines)).toMatchObject([{ kind: 'case_due', isFiled }]);
   });
 
-  it.each(['won', 'lost', 'withdrawn'] as const)('is closed by the outcome %s', async (outcome) => {
-    await addCase(database, requestId, { dueOn: DUE_ON, outcome });
-    expect(await listOwnerIds('case_due')).toEqual([]);
-  });
+  test.each(['won', 'lost', 'withdrawn'] as const)(
+    'is closed by the outcome %s',
+    async (outcome) => {
+      await addCase(database, requestId, { dueOn: DUE_ON, outcome });
+      expect(await listOwnerIds('case_due')).toEqual([]);
+    },
+  );
 
-  it('stays open only for a complaint when the request is withdrawn', async () => {
+  test('stays open only for a complaint when the request is withdrawn', async () => {
     await addCase(database, requestId, { dueOn: DUE_ON, type: 'appeal' });
     await addCase(database, requestId, { dueOn: DUE_ON, type: 'step_therapy' });
     const complaintId = await addCase(database, requestId, { dueOn: DUE_ON, type: 'complaint' });
@@ -174,12 +180,12 @@ describe('case_due', () => {
 });
 
 describe('follow_up', () => {
-  it('is open for a communication without a request', async () => {
+  test('is open for a communication without a request', async () => {
     const id = await addCommunication(database, treatmentId, { followUpOn: DUE_ON });
     expect(await listOwnerIds('follow_up')).toEqual([id]);
   });
 
-  it('is closed when marked done', async () => {
+  test('is closed when marked done', async () => {
     const id = await addCommunication(database, treatmentId, { followUpOn: DUE_ON });
     await database.write((session) => setFollowUpCompleted(session, id, true));
     expect(await listOwnerIds('follow_up')).toEqual([]);
@@ -190,40 +196,40 @@ describe('approval_end', () => {
   const addApproval = (fields: Partial<RequestFormFields> = {}) =>
     addRequest(database, treatmentId, { status: 'approved', approvedUntil: DUE_ON, ...fields });
 
-  it.each(['approved', 'partially_approved'] as const)('is open while %s', async (status) => {
+  test.each(['approved', 'partially_approved'] as const)('is open while %s', async (status) => {
     const requestId = await addApproval({ status });
     expect(await listOwnerIds('approval_end')).toEqual([requestId]);
   });
 
-  it('is open on the last approved day', async () => {
+  test('is open on the last approved day', async () => {
     const requestId = await addApproval();
     clock.setNow('2027-01-17T04:59:00.000Z');
     expect(await listOwnerIds('approval_end')).toEqual([requestId]);
   });
 
-  it('is closed from local midnight after the last approved day', async () => {
+  test('is closed from local midnight after the last approved day', async () => {
     await addApproval();
     clock.setNow('2027-01-17T05:00:00.000Z');
     expect(await listOwnerIds('approval_end')).toEqual([]);
   });
 
-  it('is closed when the request is withdrawn', async () => {
+  test('is closed when the request is withdrawn', async () => {
     await changeStatus(await addApproval(), 'withdrawn');
     expect(await listOwnerIds('approval_end')).toEqual([]);
   });
 
-  it('stays open while its renewal is pending', async () => {
+  test('stays open while its renewal is pending', async () => {
     const previousRequestId = await addApproval();
     await addRequest(database, treatmentId, { previousRequestId, status: 'pending' });
     expect(await listOwnerIds('approval_end')).toEqual([previousRequestId]);
   });
 
-  it('is closed when its renewal is approved', async () => {
+  test('is closed when its renewal is approved', async () => {
     const renewalId = await addApproval({ previousRequestId: await addApproval() });
     expect(await listOwnerIds('approval_end')).toEqual([renewalId]);
   });
 
-  it('opens again when the approved renewal is deleted', async () => {
+  test('opens again when the approved renewal is deleted', async () => {
     const previousRequestId = await addApproval();
     const renewalId = await addApproval({ previousRequestId });
     await database.write((session) => deleteRecord(session, 'request', renewalId));
@@ -245,7 +251,7 @@ describe('with one deadline of each kind', () => {
     deniedRequestId = requestId;
   });
 
-  it('lists them earliest first, with the calendar days left', async () => {
+  test('lists them earliest first, with the calendar days left', async () => {
     expect(await database.read(listOpenDeadlines)).toMatchObject([
       { kind: 'decision_due', daysLeft: -2, treatmentName: 'Adalimumab', patientName: 'Mom' },
       { kind: 'follow_up', daysLeft: 0 },
@@ -255,24 +261,24 @@ describe('with one deadline of each kind', () => {
     ]);
   });
 
-  it('closes only the approval when all dates have passed', async () => {
+  test('closes only the approval when all dates have passed', async () => {
     clock.setNow('2028-01-11T15:00:00.000Z');
     const kinds = (await database.read(listOpenDeadlines)).map(({ kind }) => kind);
     expect(kinds).toEqual(['decision_due', 'follow_up', 'appeal_deadline', 'case_due']);
   });
 
-  it('lists none after the treatment is deleted', async () => {
+  test('lists none after the treatment is deleted', async () => {
     await database.write((session) => deleteRecord(session, 'treatment', treatmentId));
     expect(await database.read(listOpenDeadlines)).toEqual([]);
   });
 
-  it('filters by request, including the records of the request', async () => {
+  test('filters by request, including the records of the request', async () => {
     const filter = { requestId: deniedRequestId };
     const deadlines = await database.read((session) => listOpenDeadlines(session, filter));
     expect(deadlines.map(({ kind }) => kind)).toEqual(['follow_up', 'appeal_deadline', 'case_due']);
   });
 
-  it('filters by owner', async () => {
+  test('filters by owner', async () => {
     const filter = { ownerId: caseId };
     const deadlines = await database.read((session) => listOpenDeadlines(session, filter));
     expect(deadlines).toMatchObject([{ kind: 'case_due', caseType: 'appeal' }]);

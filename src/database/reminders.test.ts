@@ -14,23 +14,23 @@ beforeEach(async () => {
   deadline = { kind: 'decision_due', ownerId: await fixture.addRemindedRequest('2027-01-21', 3) };
 });
 
-it('stores one row when the same reminder is created twice', async () => {
+test('stores one row when the same reminder is created twice', async () => {
   await create({ deadline, leadDays: 3 });
 
   expect(await listRows()).toHaveLength(1);
 });
 
-it('rejects a reminder whose time has passed', async () => {
+test('rejects a reminder whose time has passed', async () => {
   await expect(create({ deadline, leadDays: 14 })).rejects.toThrow('is not after');
 });
 
-it('rejects a reminder for a deadline that is not open', async () => {
+test('rejects a reminder for a deadline that is not open', async () => {
   const key: ReminderKey = { deadline: { ...deadline, kind: 'approval_end' }, leadDays: 1 };
 
   await expect(create(key)).rejects.toThrow('no open approval_end deadline');
 });
 
-it('deletes one lead time and keeps the others', async () => {
+test('deletes one lead time and keeps the others', async () => {
   await create({ deadline, leadDays: 1 });
 
   await fixture.database.write((session) => deleteReminder(session, { deadline, leadDays: 3 }));
@@ -38,7 +38,7 @@ it('deletes one lead time and keeps the others', async () => {
   expect(await listRows()).toMatchObject([{ leadDays: 1 }]);
 });
 
-it('lists a reminder once when an import has duplicated it', async () => {
+test('lists a reminder once when an import has duplicated it', async () => {
   const copies = (await listRows()).map((row) => ({ ...row, id: 'imported' }));
   await fixture.database.write(({ orm }) => orm.insert(reminders).values(copies));
 

@@ -33,17 +33,17 @@ async function listDatedTitles(filter: TimelineFilter = {}) {
 }
 
 describe('events', () => {
-  it('dates a request by its submission, with no event for that status change', async () => {
+  test('dates a request by its submission, with no event for that status change', async () => {
     await addRequest(database, treatmentId, { submittedOn: '2026-11-03' });
     expect(await listDatedTitles()).toEqual(['2027-01-11 treatment_added', '2026-11-03 submitted']);
   });
 
-  it('dates a draft request by its creation', async () => {
+  test('dates a draft request by its creation', async () => {
     await addRequest(database, treatmentId, { status: 'draft', submittedOn: null });
     expect(await listDatedTitles()).toEqual(['2027-01-11 draft', '2027-01-11 treatment_added']);
   });
 
-  it('shows a denial and its status change as one event', async () => {
+  test('shows a denial and its status change as one event', async () => {
     await addDenial(database, await addRequest(database, treatmentId));
     const events = await listEvents();
     expect(events.filter(({ titleKey }) => titleKey === 'denied')).toMatchObject([
@@ -51,13 +51,13 @@ describe('events', () => {
     ]);
   });
 
-  it('shows the status change when its denial is deleted', async () => {
+  test('shows the status change when its denial is deleted', async () => {
     const denialId = await addDenial(database, await addRequest(database, treatmentId));
     await database.write((session) => deleteRecord(session, 'denial', denialId));
     expect(await listDatedTitles({ category: 'status_change' })).toEqual(['2026-11-12 denied']);
   });
 
-  it('dates an expiry on the day after the last approved day', async () => {
+  test('dates an expiry on the day after the last approved day', async () => {
     await addRequest(database, treatmentId, { status: 'expired', approvedUntil: '2026-12-31' });
     expect(await listDatedTitles({ category: 'status_change' })).toEqual([
       '2027-01-01 expired',
@@ -65,7 +65,7 @@ describe('events', () => {
     ]);
   });
 
-  it('shows the filing and the decision of a case', async () => {
+  test('shows the filing and the decision of a case', async () => {
     const fields = { filedOn: '2026-11-20', decidedOn: '2026-12-15', outcome: 'lost' } as const;
     await addCase(database, await addRequest(database, treatmentId), fields);
     expect(await listDatedTitles({ category: 'case' })).toEqual([
@@ -74,12 +74,12 @@ describe('events', () => {
     ]);
   });
 
-  it('dates a case that is not filed by its creation', async () => {
+  test('dates a case that is not filed by its creation', async () => {
     await addCase(database, await addRequest(database, treatmentId));
     expect(await listDatedTitles({ category: 'case' })).toEqual(['2027-01-11 appeal_added']);
   });
 
-  it.each([
+  test.each([
     ['America/New_York', '2026-12-31'],
     ['Pacific/Auckland', '2027-01-01'],
   ])('dates a communication in the current time zone: %s', async (timeZone, expectedDate) => {
@@ -88,14 +88,14 @@ describe('events', () => {
     expect(await listEvents({ category: 'communication' })).toMatchObject([{ date: expectedDate }]);
   });
 
-  it('includes the reference number of a communication', async () => {
+  test('includes the reference number of a communication', async () => {
     const ownerId = await addCommunication(database, treatmentId);
     await addReference(database, { ownerType: 'communication', ownerId }, { value: 'C-55120' });
     const [event] = await listEvents({ category: 'communication' });
     expect(event?.reference?.value).toBe('C-55120');
   });
 
-  it('has no event of a deleted request or of its records', async () => {
+  test('has no event of a deleted request or of its records', async () => {
     const fields = { status: 'expired', approvedUntil: '2026-12-31' } as const;
     const requestId = await addRequest(database, treatmentId, fields);
     await addDenial(database, requestId, { isEarlier: true });
@@ -107,7 +107,7 @@ describe('events', () => {
 });
 
 describe('order within a day', () => {
-  it('puts the event that was entered last first', async () => {
+  test('puts the event that was entered last first', async () => {
     await addRequest(database, treatmentId, { submittedOn: '2027-01-11' });
     clock.advanceBy(1000);
     await addTreatment(database, { name: 'Knee MRI' });
@@ -115,7 +115,7 @@ describe('order within a day', () => {
     expect(events.map(({ type }) => type)).toEqual(['treatment', 'request', 'treatment']);
   });
 
-  it('orders events of the same instant by the stage of the process', async () => {
+  test('orders events of the same instant by the stage of the process', async () => {
     const requestId = await addRequest(database, treatmentId, { submittedOn: '2027-01-11' });
     await addDenial(database, requestId, { decidedOn: '2027-01-11' });
     const events = await listEvents();
@@ -137,31 +137,31 @@ describe('filters', () => {
     return (await listEvents(filter)).map(({ treatmentName }) => treatmentName);
   }
 
-  it('selects one treatment', async () => {
+  test('selects one treatment', async () => {
     const names = await listTreatmentNames({ treatmentId: wheelchairId });
     expect(names).toEqual(Array(3).fill('Wheelchair'));
   });
 
-  it('selects one person', async () => {
+  test('selects one person', async () => {
     expect(await listTreatmentNames({ patientName: 'Mom' })).toEqual(Array(3).fill('Wheelchair'));
   });
 
-  it('selects the treatments without a patient name', async () => {
+  test('selects the treatments without a patient name', async () => {
     expect(await listTreatmentNames({ patientName: null })).toEqual(Array(3).fill('Adalimumab'));
   });
 
-  it('selects a person who has many treatments', async () => {
+  test('selects a person who has many treatments', async () => {
     for (let index = 0; index < 8; index += 1) {
       await addTreatment(database, { name: 'Wheelchair', patientName: 'Mom' });
     }
     expect(await listTreatmentNames({ patientName: 'Mom' })).toEqual(Array(11).fill('Wheelchair'));
   });
 
-  it('selects nothing for an unknown person', async () => {
+  test('selects nothing for an unknown person', async () => {
     expect(await listEvents({ patientName: 'Theo' })).toEqual([]);
   });
 
-  it('combines a person and an event type', async () => {
+  test('combines a person and an event type', async () => {
     expect(await listEvents({ patientName: 'Mom', category: 'denial' })).toMatchObject([
       { type: 'denial', treatmentName: 'Wheelchair' },
     ]);

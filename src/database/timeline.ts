@@ -12,7 +12,7 @@ import { TIMELINE_SOURCES, type TimelineSource } from './timelineSources';
 export const TIMELINE_PAGE_SIZE = 30;
 
 /** Up to this many treatments, sorting all their events is cheaper than skipping all others. */
-const MAXIMUM_SORTED_TREATMENT_COUNT = 5;
+const MAX_SORTED_TREATMENT_COUNT = 5;
 
 export interface TimelinePage {
   events: TimelineEvent[];
@@ -69,9 +69,9 @@ function createTreatmentCondition(treatmentIds: unknown[]) {
 async function createPatientCondition(session: Session, patientName: string | null) {
   const rows = await session.connection.query(
     'SELECT id FROM treatments WHERE patient_name IS ? AND deleted_at IS NULL LIMIT ?',
-    [patientName, MAXIMUM_SORTED_TREATMENT_COUNT + 1],
+    [patientName, MAX_SORTED_TREATMENT_COUNT + 1],
   );
-  if (rows.length <= MAXIMUM_SORTED_TREATMENT_COUNT) return createTreatmentCondition(rows.flat());
+  if (rows.length <= MAX_SORTED_TREATMENT_COUNT) return createTreatmentCondition(rows.flat());
   return ({ columns }: TimelineSource) =>
     sql`(SELECT patient_name FROM treatments WHERE id = ${sql.raw(columns.treatmentId)}) IS ${patientName}`;
 }

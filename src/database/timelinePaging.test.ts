@@ -38,19 +38,19 @@ async function createDatabaseWithEvents(eventCount: number) {
   return { database, treatmentId };
 }
 
-it('has no next page when the events fill exactly one page', async () => {
+test('has no next page when the events fill exactly one page', async () => {
   const { database } = await createDatabaseWithEvents(TIMELINE_PAGE_SIZE);
   expect((await readPage(database)).nextCursor).toBeNull();
 });
 
-it('does not repeat an event when a newer one is added between two pages', async () => {
+test('does not repeat an event when a newer one is added between two pages', async () => {
   const { database, treatmentId } = await createDatabaseWithEvents(TIMELINE_PAGE_SIZE + 1);
   const { nextCursor } = await readPage(database);
   await addCommunication(database, treatmentId, { occurredAt: '2027-01-11T14:00:00.000Z' });
   expect((await readPage(database, nextCursor)).events).toHaveLength(1);
 });
 
-it('returns every event once, newest date first, in any time zone', async () => {
+test('returns every event once, newest date first, in any time zone', async () => {
   const entry = fc.record({
     type: fc.constantFrom('communication', 'case', 'expired_request'),
     dayOffset: fc.integer({ min: 0, max: 5 }),

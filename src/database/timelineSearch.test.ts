@@ -38,36 +38,39 @@ function addNote(summary: string) {
 }
 
 describe('searched text', () => {
-  it('covers the prescriber', async () => {
+  test('covers the prescriber', async () => {
     expect(await searchIds('okafor')).toEqual([treatmentId]);
   });
 
-  it.each(['northfield', 'urgent'])('covers the insurer and the notes: %s', async (searchText) => {
-    expect(await searchIds(searchText)).toEqual([requestId]);
-  });
+  test.each(['northfield', 'urgent'])(
+    'covers the insurer and the notes: %s',
+    async (searchText) => {
+      expect(await searchIds(searchText)).toEqual([requestId]);
+    },
+  );
 
-  it('covers the wording of a denial', async () => {
+  test('covers the wording of a denial', async () => {
     const denialId = await addDenial(database, requestId, { originalWording: 'Experimental use' });
     expect(await searchIds('experimental')).toEqual([denialId]);
   });
 
-  it('covers the notes of a case, with one event for a decided case', async () => {
+  test('covers the notes of a case, with one event for a decided case', async () => {
     const fields = { filedOn: '2026-11-20', decidedOn: '2026-12-01', notes: 'Courier' };
     const caseId = await addCase(database, requestId, { ...fields, outcome: 'won' });
     expect(await searchIds('courier')).toEqual([caseId]);
   });
 
-  it('covers the titles of events', async () => {
+  test('covers the titles of events', async () => {
     const denialId = await addDenial(database, requestId);
     expect(await searchIds('denied step therapy')).toEqual([denialId]);
   });
 
-  it('finds every event of a treatment by its name', async () => {
+  test('finds every event of a treatment by its name', async () => {
     await addTreatment(database, { name: 'Knee MRI' });
     expect(await searchIds('adalimumab')).toEqual([treatmentId, requestId]);
   });
 
-  it('follows an edit', async () => {
+  test('follows an edit', async () => {
     await database.write((session) =>
       updateRecord(session, 'request', requestId, { notes: 'Routine' }),
     );
@@ -76,7 +79,7 @@ describe('searched text', () => {
 });
 
 describe('words', () => {
-  it.each([
+  test.each([
     ['Spoke to RENÉE', 'renee'],
     ['Spoke to Renee', 'Renée'],
     ['Spoke to Łukasz', 'lukasz'],
@@ -92,7 +95,7 @@ describe('words', () => {
     expect(await searchIds(searchText)).toEqual([id]);
   });
 
-  it.each(['fax courier', 'f%x', 'f_x', 'f*x', 'f?x', '[a-z]ax', '%', "' OR 1=1 --"])(
+  test.each(['fax courier', 'f%x', 'f_x', 'f*x', 'f?x', '[a-z]ax', '%', "' OR 1=1 --"])(
     'does not find "Fax the letter" with "%s"',
     async (searchText) => {
       await addNote('Fax the letter');
@@ -100,24 +103,24 @@ describe('words', () => {
     },
   );
 
-  it('takes them from the treatment, the record, its numbers and its files together', async () => {
+  test('takes them from the treatment, the record, its numbers and its files together', async () => {
     await addReference(database, request, { value: 'PA-2026-0048291' });
     await addAttachment(database, request, { recognizedText: 'Peer discussion' });
     expect(await searchIds('adalimumab urgent 0048 peer')).toEqual([requestId]);
   });
 
-  it('lists every event for a query of spaces', async () => {
+  test('lists every event for a query of spaces', async () => {
     expect(await searchIds('   ')).toEqual([treatmentId, requestId]);
   });
 
-  it('accepts a pasted page of text', async () => {
+  test('accepts a pasted page of text', async () => {
     const page = Array.from({ length: 5000 }, (_, index) => `word${index}`).join(' ');
     expect(await searchIds(page)).toEqual([]);
   });
 });
 
 describe('reference numbers', () => {
-  it.each(['pa 2026 0048', 'PA20260048291', 'pa.2026/0048', '#0048291', 'PA - 2026'])(
+  test.each(['pa 2026 0048', 'PA20260048291', 'pa.2026/0048', '#0048291', 'PA - 2026'])(
     'finds the owner of PA-2026-0048291 with "%s"',
     async (searchText) => {
       await addReference(database, request, { value: 'PA-2026-0048291' });
@@ -125,24 +128,24 @@ describe('reference numbers', () => {
     },
   );
 
-  it('ignores punctuation in a member ID too', async () => {
+  test('ignores punctuation in a member ID too', async () => {
     const id = await addRequest(database, treatmentId, { memberId: 'XH 4410 2298' });
     expect(await searchIds('xh-4410-2298')).toEqual([id]);
   });
 
-  it('does not ignore % in the query', async () => {
+  test('does not ignore % in the query', async () => {
     await addReference(database, request, { value: 'PA-2026-0048291' });
     expect(await searchIds('2026%0048')).toEqual([]);
   });
 
-  it('returns the number that matches, not the first', async () => {
+  test('returns the number that matches, not the first', async () => {
     await addReference(database, request, { value: 'A-111' });
     await addReference(database, request, { value: 'B-222' });
     await addReference(database, request, { value: 'C-333' });
     expect(await searchEvents('b222')).toMatchObject([{ reference: { value: 'B-222' } }]);
   });
 
-  it('ignores a deleted number', async () => {
+  test('ignores a deleted number', async () => {
     const id = await addReference(database, request, { value: 'A-111' });
     await database.write((session) => deleteRecord(session, 'reference', id));
     expect(await searchIds('a111')).toEqual([]);
@@ -152,13 +155,13 @@ describe('reference numbers', () => {
 describe('attachments', () => {
   const attachment = { fileName: 'Notice.pdf', recognizedText: 'Ask the ombudsman' };
 
-  it.each(['notice', 'ombudsman'])('returns the owner and the file for "%s"', async (text) => {
+  test.each(['notice', 'ombudsman'])('returns the owner and the file for "%s"', async (text) => {
     const ownerId = await addDenial(database, requestId);
     await addAttachment(database, { ownerType: 'denial', ownerId }, attachment);
     expect(await searchEvents(text)).toMatchObject([{ id: ownerId, attachment }]);
   });
 
-  it('ignores a deleted attachment', async () => {
+  test('ignores a deleted attachment', async () => {
     const id = await addAttachment(database, request, attachment);
     await database.write((session) => deleteRecord(session, 'attachment', id));
     expect(await searchIds('ombudsman')).toEqual([]);

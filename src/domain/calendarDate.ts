@@ -14,7 +14,7 @@ export type Instant = string;
 export type TimeOfDay = string;
 
 const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
-const MAXIMUM_YEARS_AHEAD = 10;
+const MAX_YEARS_AHEAD = 10;
 
 function splitCalendarDate(date: CalendarDate): [year: number, monthIndex: number, day: number] {
   return [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10))];
@@ -39,7 +39,7 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
 }
 
 export function getLatestAllowedDate(today: CalendarDate): CalendarDate {
-  return fromLocalDate(addYears(toLocalDate(today), MAXIMUM_YEARS_AHEAD));
+  return fromLocalDate(addYears(toLocalDate(today), MAX_YEARS_AHEAD));
 }
 
 // Hermes keeps the launch time zone in `Date`, so every conversion takes `timeZone` explicitly.

@@ -15,25 +15,25 @@ function buildEntitlement(overrides: Partial<Entitlement>): Entitlement {
 describe('getProStatus', () => {
   const now = new Date('2027-01-02T00:00:00Z');
 
-  it('is free without a cached entitlement', () => {
+  test('is free without a cached entitlement', () => {
     expect(getProStatus(null, now)).toBe('free');
   });
 
-  it('is free when the user has never been Pro', () => {
+  test('is free when the user has never been Pro', () => {
     const entitlement = buildEntitlement({ ...NO_ENTITLEMENT, hasBeenPro: false });
     expect(getProStatus(entitlement, now)).toBe('free');
   });
 
-  it('is ended when the store no longer reports an earlier purchase', () => {
+  test('is ended when the store no longer reports an earlier purchase', () => {
     expect(getProStatus(buildEntitlement(NO_ENTITLEMENT), now)).toBe('ended');
   });
 
-  it('keeps Lifetime without any later verification', () => {
+  test('keeps Lifetime without any later verification', () => {
     const entitlement = buildEntitlement({ source: 'lifetime' });
     expect(getProStatus(entitlement, new Date('2040-01-01T00:00:00Z'))).toBe('lifetime');
   });
 
-  it.each([
+  test.each([
     ['2027-01-27T00:00:00Z', 'monthly'],
     ['2027-01-27T00:00:01Z', 'unverified'],
   ])('keeps Monthly for 7 days past expiresAt: %s is %s', (instant, expected) => {
@@ -41,7 +41,7 @@ describe('getProStatus', () => {
     expect(getProStatus(entitlement, new Date(instant))).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['2027-02-08T00:00:00Z', 'monthly'],
     ['2027-02-08T00:00:01Z', 'unverified'],
   ])('keeps Monthly without expiresAt for 38 days: %s is %s', (instant, expected) => {
@@ -50,12 +50,12 @@ describe('getProStatus', () => {
 });
 
 describe('addPurchase', () => {
-  it('remembers that Monthly still renews after a Lifetime purchase', () => {
+  test('remembers that Monthly still renews after a Lifetime purchase', () => {
     const entitlement = addPurchase(addPurchase(NO_ENTITLEMENT, 'monthly'), 'lifetime');
     expect(entitlement).toMatchObject({ source: 'lifetime', isRenewing: true });
   });
 
-  it('does not replace Lifetime with Monthly', () => {
+  test('does not replace Lifetime with Monthly', () => {
     const entitlement = addPurchase(addPurchase(NO_ENTITLEMENT, 'lifetime'), 'monthly');
     expect(entitlement.source).toBe('lifetime');
   });

@@ -23,8 +23,8 @@ const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`
 const IGNORED_IN_IDENTIFIER_QUERY = /[^\p{L}\p{N}%_]/gu;
 const SENTENCE_PUNCTUATION = /^["'(]+|["').,:;]+$/g;
 // These limits keep a pasted page of text within SQLite's limits on a statement.
-const MAXIMUM_QUERY_LENGTH = 500;
-const MAXIMUM_TERM_COUNT = 12;
+const MAX_QUERY_LENGTH = 500;
+const MAX_TERM_COUNT = 12;
 
 /** Removes case and accents. Stored text and search terms both pass through this function. */
 export function normalizeSearchText(text: string): string {
@@ -52,11 +52,11 @@ export interface SearchTerm {
  * Punctuation that stands alone counts only in a query that has nothing else.
  */
 export function parseSearchTerms(query: string): SearchTerm[] {
-  const normalizedQuery = normalizeSearchText(query.slice(0, MAXIMUM_QUERY_LENGTH));
+  const normalizedQuery = normalizeSearchText(query.slice(0, MAX_QUERY_LENGTH));
   const terms = [...new Set(normalizedQuery.split(/[\s\0]+/))]
     .filter((text) => text !== '')
     .sort((first, second) => second.length - first.length)
-    .slice(0, MAXIMUM_TERM_COUNT)
+    .slice(0, MAX_TERM_COUNT)
     .map((text) => ({ text, identifier: text.replace(IGNORED_IN_IDENTIFIER_QUERY, '') }));
   const words = terms.filter(({ identifier }) => identifier !== '');
   if (words.length === 0) return terms.map(({ text }) => ({ text, identifier: text }));

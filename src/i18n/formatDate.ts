@@ -7,6 +7,10 @@ export function formatDate(date: CalendarDate): string {
   return format(toLocalDate(date), 'MMM d, yyyy');
 }
 
+export function formatOptionalDate(date: CalendarDate | null): string | null {
+  return date && formatDate(date);
+}
+
 /** "Jan 16" in the year of `today`, otherwise "Jan 16, 2027". */
 export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
   return isSameYear(date, today) ? formatMonthAndDay(date) : formatDate(date);

@@ -1,6 +1,6 @@
 import { getDaysLeftLabel, getDeadlineTitle } from './formatDeadline';
 
-it.each([
+test.each([
   [-2, 'Overdue 2 days'],
   [-1, 'Overdue 1 day'],
   [0, 'Due today'],
@@ -10,7 +10,7 @@ it.each([
   expect(getDaysLeftLabel(daysLeft)).toBe(expectedLabel);
 });
 
-it.each([
+test.each([
   [false, 'File by'],
   [true, 'Answer due'],
 ])('titles a case with isFiled %s as "%s"', (isFiled, expectedTitle) => {

@@ -5,12 +5,12 @@ import { createDiskDatabaseFile } from '../../dev/node/databaseFile';
 import { addDenial, addRequest, addTreatment } from '../builders';
 import { createTestDatabase } from '../createTestDatabase';
 
-const MAXIMUM_SAVE_COUNT = 5000;
+const MAX_SAVE_COUNT = 5000;
 
 async function saveUntilKilled(databasePath: string): Promise<void> {
   const database = await createTestDatabase({ databaseFile: createDiskDatabaseFile(databasePath) });
   const treatmentId = await addTreatment(database);
-  for (let saveIndex = 0; saveIndex < MAXIMUM_SAVE_COUNT; saveIndex += 1) {
+  for (let saveIndex = 0; saveIndex < MAX_SAVE_COUNT; saveIndex += 1) {
     const requestId = await addRequest(database, treatmentId);
     const denialId = await addDenial(database, requestId, {
       originalWording: 'Denied. '.repeat(2000),

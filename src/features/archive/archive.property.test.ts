@@ -13,7 +13,7 @@ import { createTransferFixture, type TransferFixture } from '../../../test/creat
 import { dumpDatabase } from '../../../test/dumpDatabase';
 
 const PARAMETERS = { seed: 20270111, numRuns: 40 };
-const TIMEOUT_MILLISECONDS = 120_000;
+const TIMEOUT_MS = 120_000;
 
 interface StepContext {
   database: TransferFixture['database'];
@@ -90,7 +90,7 @@ async function importIntoEmptyApp(...archives: Uint8Array[]): Promise<TransferFi
   return app;
 }
 
-jest.setTimeout(TIMEOUT_MILLISECONDS);
+jest.setTimeout(TIMEOUT_MS);
 
 test('export then import is the identity', async () => {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {

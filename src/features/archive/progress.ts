@@ -10,7 +10,7 @@ export class CancelledError extends Error {
   }
 }
 
-const MAX_BLOCKING_MILLISECONDS = 100;
+const MAX_BLOCKING_MS = 100;
 
 /** Counts `amount` units of work as done. Rejects with `CancelledError` once the signal aborts. */
 export type AdvanceProgress = (amount: number) => Promise<void>;
@@ -26,7 +26,7 @@ export function createProgressCounter(
     completedAmount += amount;
     onProgress?.(totalAmount > 0 ? Math.min(completedAmount / totalAmount, 1) : 1);
     // File access is synchronous on the device. Without a timer, a tap on Cancel is not delivered.
-    if (Date.now() - lastYieldTime > MAX_BLOCKING_MILLISECONDS) {
+    if (Date.now() - lastYieldTime > MAX_BLOCKING_MS) {
       await new Promise((resolve) => setTimeout(resolve));
       lastYieldTime = Date.now();
     }

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import type { AttachmentSummary } from '@/database/attachments';
 import { getDisplayName } from '@/domain/attachment';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
 import { strings } from '@/i18n';
 import { ActionSheet } from '@/ui/ActionSheet';

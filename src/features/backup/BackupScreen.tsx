@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { FailureBanner } from '@/features/archive/FailureBanner';
 import { useDependencies } from '@/features/common/DependenciesContext';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

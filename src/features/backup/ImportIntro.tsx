@@ -3,7 +3,7 @@ import FileBraces from 'lucide-react-native/icons/file-braces';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { FailureBanner } from '@/features/archive/FailureBanner';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getCalendarDate } from '@/domain/calendarDate';
 import { FailureBanner } from '@/features/archive/FailureBanner';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
 import { useServices } from '@/services/ServicesContext';

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import Trash from 'lucide-react-native/icons/trash';
 
 import type { CaseDetail } from '@/database/cases';
 import { AttachmentSection } from '@/features/attachments/AttachmentSection';
 import { DetailActions } from '@/features/common/DetailActions';
-import { getTreatmentLabel } from '@/features/common/listOptions';
+import { getTreatmentLabel } from '@/features/common/treatmentLabels';
 import { NotesSection } from '@/features/common/NotesSection';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { DeadlineBanners } from '@/features/deadlines/DeadlineBanners';
-import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
+import { useDeleteAction } from '@/features/deletion/useDeleteAction';
 import { ReferenceSection } from '@/features/references/ReferenceSection';
 import { strings } from '@/i18n';
 import { ActionSheet } from '@/ui/ActionSheet';
@@ -39,11 +38,7 @@ function LoadedCase({ detail }: { detail: CaseDetail }) {
   const owner = { ownerType: 'case', ownerId: caseRecord.id } as const;
   const title = getCaseTitle(caseRecord);
   const menu = useDisclosure();
-  const deleteRecord = useDeleteRecord();
-
-  async function deleteCase(): Promise<void> {
-    if (await deleteRecord('case', caseRecord.id)) navigateBack();
-  }
+  const deleteAction = useDeleteAction('case', caseRecord.id, text.deleteLabels[caseRecord.type]);
 
   return (
     <HeroScreen
@@ -81,12 +76,7 @@ function LoadedCase({ detail }: { detail: CaseDetail }) {
             icon: FileText,
             onPress: () => router.dismissTo(`/request/${request.id}`),
           },
-          {
-            label: text.deleteLabels[caseRecord.type],
-            icon: Trash,
-            isDestructive: true,
-            onPress: deleteCase,
-          },
+          deleteAction,
         ]}
       />
     </HeroScreen>

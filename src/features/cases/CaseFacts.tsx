@@ -1,16 +1,11 @@
 import type { CaseDetail } from '@/database/cases';
-import type { CalendarDate } from '@/domain/calendarDate';
 import { strings } from '@/i18n';
-import { formatDate } from '@/i18n/formatDate';
+import { formatOptionalDate } from '@/i18n/formatDate';
 import { DetailSection } from '@/ui/DetailSection';
 
 import { getDenialLabel } from './casePresentation';
 
 const text = strings.cases.fields;
-
-function formatOptionalDate(date: CalendarDate | null) {
-  return date && formatDate(date);
-}
 
 export function CaseFacts({ detail: { caseRecord, denials } }: { detail: CaseDetail }) {
   const { type, level, filedOn } = caseRecord;

@@ -4,7 +4,7 @@ import { createCase, getCaseContext } from '@/database/cases';
 import { CASE_LEVELS, CASE_TYPES, caseSchema } from '@/domain/case';
 import { suggestAppealLevel } from '@/domain/caseNextStep';
 import { RecordForm } from '@/features/common/form/RecordForm';
-import { getTreatmentLabel } from '@/features/common/listOptions';
+import { getTreatmentLabel } from '@/features/common/treatmentLabels';
 import { QueryScreen } from '@/features/common/QueryScreen';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';

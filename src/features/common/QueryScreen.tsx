@@ -8,7 +8,7 @@ import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { RecordNotFound } from './RecordNotFound';
-import { navigateBack } from './routes';
+import { navigateBack } from './navigateBack';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;

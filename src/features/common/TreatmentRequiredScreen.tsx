@@ -6,7 +6,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 
-import { navigateBack } from './routes';
+import { navigateBack } from './navigateBack';
 
 /** Replaces a form whose record needs a treatment, while there is none. */
 export function TreatmentRequiredScreen({ title }: { title: string }) {

@@ -1,9 +1,9 @@
 import { getCallContext } from '@/database/communications';
 import { callFormSchema } from '@/domain/communicationForm';
 import { RecordForm } from '@/features/common/form/RecordForm';
-import { getTreatmentLabel } from '@/features/common/listOptions';
+import { getTreatmentLabel } from '@/features/common/treatmentLabels';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 import { useSnackbar } from '@/ui/SnackbarProvider';

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 
 import { type CommunicationDetail, getCommunicationDetail } from '@/database/communications';
 import { splitOccurredAt } from '@/domain/communicationForm';
 import { AttachmentSection } from '@/features/attachments/AttachmentSection';
 import { DetailActions } from '@/features/common/DetailActions';
-import { getTreatmentLabel } from '@/features/common/listOptions';
+import { getTreatmentLabel } from '@/features/common/treatmentLabels';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { DeadlineBanners } from '@/features/deadlines/DeadlineBanners';
-import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
+import { useDeleteAction } from '@/features/deletion/useDeleteAction';
 import { ReferenceSection } from '@/features/references/ReferenceSection';
 import { strings } from '@/i18n';
 import { formatDate, formatTime } from '@/i18n/formatDate';
@@ -49,17 +48,13 @@ function LoadedCommunication({ communication, treatment, request }: Communicatio
   const { id, contactPhone, followUpOn, followUpCompletedAt } = communication;
   const { clock } = useServices();
   const menu = useDisclosure();
-  const deleteRecord = useDeleteRecord();
+  const deleteAction = useDeleteAction('communication', id, text.deleteCommunication);
   const owner = { ownerType: 'communication', ownerId: id } as const;
   const title = getCommunicationTitle(communication);
   const { occurredOn, occurredTime } = splitOccurredAt(
     communication.occurredAt,
     clock.getTimeZone(),
   );
-
-  async function deleteCommunication(): Promise<void> {
-    if (await deleteRecord('communication', id)) navigateBack();
-  }
 
   return (
     <HeroScreen
@@ -115,14 +110,7 @@ function LoadedCommunication({ communication, treatment, request }: Communicatio
         title={title}
         isOpen={menu.isOpen}
         onClose={menu.close}
-        actions={[
-          {
-            label: text.deleteCommunication,
-            icon: Trash,
-            isDestructive: true,
-            onPress: deleteCommunication,
-          },
-        ]}
+        actions={[deleteAction]}
       />
     </HeroScreen>
   );

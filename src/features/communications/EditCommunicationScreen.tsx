@@ -3,7 +3,7 @@ import { listTreatments } from '@/database/treatments';
 import { communicationFormSchema, splitOccurredAt } from '@/domain/communicationForm';
 import { RecordForm } from '@/features/common/form/RecordForm';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 

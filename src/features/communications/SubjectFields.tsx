@@ -3,7 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { listRequests } from '@/database/requests';
 import type { TreatmentSummary } from '@/database/treatments';
 import type { CommunicationFormFields } from '@/domain/communicationForm';
-import { listTreatmentOptions } from '@/features/common/listOptions';
+import { listTreatmentOptions } from '@/features/common/treatmentLabels';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 import { SelectField } from '@/ui/SelectField';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PLAN_TYPES, type PlanType } from '@/domain/request';
 import { listOptions } from '@/features/common/listOptions';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
 import { Banner } from '@/ui/Banner';

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { listDeletedBatches } from '@/database/deletionList';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 import { EmptyState } from '@/ui/EmptyState';

@@ -12,7 +12,7 @@ import { ActivityIndicator } from 'react-native';
 import { findRecord } from '@/database/records';
 import { FailureBanner } from '@/features/archive/FailureBanner';
 import { useDependencies } from '@/features/common/DependenciesContext';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { useIsPro } from '@/features/pro/useIsPro';
 import { strings } from '@/i18n';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { isProStatus, type ProStatus } from '@/domain/entitlement';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import { HeroScreen } from '@/ui/HeroScreen';
 import { HeroTitle } from '@/ui/HeroTitle';

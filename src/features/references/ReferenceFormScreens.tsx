@@ -5,7 +5,7 @@ import { createReference, updateReference } from '@/database/references';
 import { REFERENCE_OWNER_TYPES, referenceSchema } from '@/domain/reference';
 import { RecordForm } from '@/features/common/form/RecordForm';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
 import { strings } from '@/i18n';

@@ -4,7 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { OpenReminder } from '@/database/reminders';
 import type { OpenDeadline } from '@/domain/deadline';
 import { getDeadlineKey } from '@/domain/reminder';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorState } from '@/ui/ErrorState';

@@ -5,7 +5,7 @@ import { requestFormSchema } from '@/domain/request';
 import { findEditableApproval } from '@/domain/statusChange';
 import { RecordForm } from '@/features/common/form/RecordForm';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 
 import { RequestFields } from './RequestFields';

@@ -4,7 +4,7 @@ import { CaseSection } from '@/features/cases/CaseSection';
 import { DetailActions } from '@/features/common/DetailActions';
 import { NotesSection } from '@/features/common/NotesSection';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useRequestDetail } from '@/features/common/useRequestDetail';
 import { CommunicationSection } from '@/features/communications/CommunicationSection';
 import { DeadlineBanners } from '@/features/deadlines/DeadlineBanners';

@@ -1,6 +1,6 @@
 import type { RequestDetail } from '@/database/requestDetail';
 import { strings } from '@/i18n';
-import { formatDate } from '@/i18n/formatDate';
+import { formatOptionalDate } from '@/i18n/formatDate';
 import { DetailRow } from '@/ui/DetailRow';
 import { RowGroup } from '@/ui/RowGroup';
 import { Section } from '@/ui/Section';
@@ -12,7 +12,7 @@ export function RequestFacts({ detail: { request } }: { detail: RequestDetail })
   const facts = [
     ...DATE_FIELDS.map((field) => ({
       label: text.fields[field],
-      value: request[field] && formatDate(request[field]),
+      value: formatOptionalDate(request[field]),
     })),
     { label: text.fields.insurerPhone, value: request.insurerPhone },
   ].filter(({ value }) => value);

@@ -18,7 +18,8 @@ import {
   FormSelectField,
   FormTextField,
 } from '@/features/common/form/formFields';
-import { listOptions, listTreatmentOptions } from '@/features/common/listOptions';
+import { listOptions } from '@/features/common/listOptions';
+import { listTreatmentOptions } from '@/features/common/treatmentLabels';
 import { strings } from '@/i18n';
 
 const text = strings.requests.fields;

@@ -8,14 +8,12 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
-import Trash from 'lucide-react-native/icons/trash';
 
 import { listOpenDeadlines } from '@/database/openDeadlines';
 import type { RequestDetail } from '@/database/requestDetail';
 import { useAttachSheet } from '@/features/attachments/useAttachSheet';
-import { navigateBack } from '@/features/common/routes';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
-import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
+import { useDeleteAction } from '@/features/deletion/useDeleteAction';
 import { useCapGuard } from '@/features/pro/useCapGuard';
 import { useIsPro } from '@/features/pro/useIsPro';
 import { ReminderSheet } from '@/features/reminders/ReminderSheet';
@@ -35,16 +33,12 @@ export function RequestMenu({ detail: { request, treatment }, isOpen, onClose }:
   const { id } = request;
   const isPro = useIsPro();
   const openWithinCap = useCapGuard();
-  const deleteRecord = useDeleteRecord();
+  const deleteAction = useDeleteAction('request', id, text.delete);
   const reminderSheet = useDisclosure();
   const { openAttachSheet, attachSheet } = useAttachSheet({ ownerType: 'request', ownerId: id });
   const { data: deadlines = [] } = useDatabaseQuery(['requestDeadlines', id], (session) =>
     listOpenDeadlines(session, { requestId: id }),
   );
-
-  async function deleteRequest(): Promise<void> {
-    if (await deleteRecord('request', id)) navigateBack();
-  }
 
   const actions: (SheetAction & { isHidden?: boolean })[] = [
     {
@@ -90,7 +84,7 @@ export function RequestMenu({ detail: { request, treatment }, isOpen, onClose }:
       isHidden: !isPro,
       onPress: () => router.push(`/reports/evidence?requestId=${id}`),
     },
-    { label: text.delete, icon: Trash, isDestructive: true, onPress: deleteRequest },
+    deleteAction,
   ];
 
   return (

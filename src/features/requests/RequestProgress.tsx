@@ -11,7 +11,7 @@ import { Touchable } from '@/ui/Touchable';
 import { listProgressSteps, type ProgressStep } from './listProgressSteps';
 
 /** Above this font scale, four labels do not fit in one row. */
-const MAXIMUM_SINGLE_ROW_FONT_SCALE = 1.3;
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 /** Stands on the dark header in both themes. Opens Change status, which has the whole history. */
 export function RequestProgress({ detail }: { detail: RequestDetail }) {
@@ -36,7 +36,7 @@ function Step({
   step: ProgressStep;
   isLast: boolean;
 }) {
-  const isWrapped = useWindowDimensions().fontScale > MAXIMUM_SINGLE_ROW_FONT_SCALE;
+  const isWrapped = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   const markerStyle =
     marker === 'upcoming'
       ? { borderColor: darkColors.textTertiary }

@@ -4,7 +4,7 @@ import type { RecordedStatus } from '@/domain/requestStatus';
 import { strings } from '@/i18n';
 import { formatMonthAndDay, formatShortDate } from '@/i18n/formatDate';
 
-const MAXIMUM_STEP_COUNT = 4;
+const MAX_STEP_COUNT = 4;
 const DAYS_WITHOUT_YEAR = 182;
 
 export interface ProgressStep {
@@ -109,5 +109,5 @@ export function listProgressSteps(detail: RequestDetail, today: CalendarDate): P
       caption: date ? formatStepDate(date, today) : text.noDate,
     })),
     ...listUpcomingSteps(detail, pastSteps.at(-1), today),
-  ].slice(-MAXIMUM_STEP_COUNT);
+  ].slice(-MAX_STEP_COUNT);
 }

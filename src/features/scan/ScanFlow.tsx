@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { AttachmentTarget } from '@/domain/attachment';
 import type { PageEdits, ScanPage } from '@/domain/scanPage';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import type { CameraHandle } from '@/services/camera';
 import { useConfirmationDialog } from '@/ui/ConfirmationProvider';

@@ -5,7 +5,7 @@ import type { AttachmentTarget } from '@/domain/attachment';
 import { getFailureMessage } from '@/features/attachments/getFailureMessage';
 import { useTextRecognition } from '@/features/attachments/useTextRecognition';
 import { useDependencies } from '@/features/common/DependenciesContext';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 import { playSuccessHaptic } from '@/ui/haptics';

@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 
 import { BackupSettingRows } from '@/features/backup/BackupSettingRows';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { DeleteAllDataRow } from '@/features/deletion/DeleteAllDataRow';
 import { LockSettingRow } from '@/features/lock/LockSettingRow';
 import { ProSettingRow } from '@/features/pro/ProSettingRow';

@@ -5,7 +5,7 @@ import { Chip } from '@/ui/Chip';
 import { type Option, SelectionSheet } from '@/ui/SelectionSheet';
 import { useDisclosure } from '@/ui/useDisclosure';
 
-const MAXIMUM_LABEL_LENGTH = 24;
+const MAX_LABEL_LENGTH = 24;
 
 interface Props<Value> {
   name: string;
@@ -18,8 +18,8 @@ interface Props<Value> {
 
 function truncateLabel(label: string): string {
   const characters = [...label];
-  if (characters.length <= MAXIMUM_LABEL_LENGTH) return label;
-  return `${characters.slice(0, MAXIMUM_LABEL_LENGTH).join('').trimEnd()}…`;
+  if (characters.length <= MAX_LABEL_LENGTH) return label;
+  return `${characters.slice(0, MAX_LABEL_LENGTH).join('').trimEnd()}…`;
 }
 
 export function FilterChip<Value>({ name, allLabel, options, value, onChange }: Props<Value>) {

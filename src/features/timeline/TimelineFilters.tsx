@@ -2,7 +2,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { TreatmentSummary } from '@/database/treatments';
 import { TIMELINE_CATEGORIES } from '@/domain/timelineEvent';
-import { listOptions, listTreatmentOptions } from '@/features/common/listOptions';
+import { listOptions } from '@/features/common/listOptions';
+import { listTreatmentOptions } from '@/features/common/treatmentLabels';
 import { strings } from '@/i18n';
 import { spacing } from '@/ui/tokens';
 

@@ -25,27 +25,27 @@ async function renderSampleRecords() {
   await screen.findByText('Call with Example Health');
 }
 
-it('opens the request of a deadline card', async () => {
+test('opens the request of a deadline card', async () => {
   await renderSampleRecords();
   await pressButton(/^Appeal deadline, 5 days left, Adalimumab/);
   expect(await screen.findByText('Appeal deadline · 5 days left')).toBeOnTheScreen();
 });
 
-it('leads from the card of many overdue deadlines to the Deadlines tab', async () => {
+test('leads from the card of many overdue deadlines to the Deadlines tab', async () => {
   await app.database.write(loadLongContentRecords);
   await renderApp(app);
   await pressButton(/Overdue deadlines/);
   expect(await screen.findByText('Overdue 112 days')).toBeOnTheScreen();
 });
 
-it('has no Person filter while all treatments are for one person', async () => {
+test('has no Person filter while all treatments are for one person', async () => {
   await addTreatment(app.database, { patientName: 'Mom' });
   await renderApp(app);
   await screen.findByText('Treatment added');
   expect(screen.queryByRole('button', { name: /^Person/ })).toBeNull();
 });
 
-it('filters by person', async () => {
+test('filters by person', async () => {
   await renderSampleRecords();
   await pressButton('Person, Everyone');
   await chooseOption('Theo');
@@ -53,13 +53,13 @@ it('filters by person', async () => {
   expect(screen.getByText('Appeal won · Second level')).toBeOnTheScreen();
 });
 
-it('highlights a match in the text of a scanned letter', async () => {
+test('highlights a match in the text of a scanned letter', async () => {
   await renderSampleRecords();
   await fillField(SEARCH_LABEL, 'OMBUDS');
   expect(await screen.findByTestId('search-match')).toHaveTextContent('ombuds');
 });
 
-it('shows the result of the later search when the earlier one is slow', async () => {
+test('shows the result of the later search when the earlier one is slow', async () => {
   await renderSampleRecords();
   let releaseDatabase = () => {};
   void app.database.read(() => new Promise<void>((resolve) => (releaseDatabase = resolve)));
@@ -73,7 +73,7 @@ it('shows the result of the later search when the earlier one is slow', async ()
   expect(screen.queryByText('Step therapy filed')).toBeNull();
 });
 
-it('recovers from a failed search with Retry', async () => {
+test('recovers from a failed search with Retry', async () => {
   await renderSampleRecords();
   app.databaseFile.failStatementAt(0);
   await fillField(SEARCH_LABEL, 'liver');
@@ -81,7 +81,7 @@ it('recovers from a failed search with Retry', async () => {
   expect(await screen.findByTestId('search-match')).toHaveTextContent('liver');
 });
 
-it('keeps the loaded events when the next page fails', async () => {
+test('keeps the loaded events when the next page fails', async () => {
   await renderSampleRecords();
   app.databaseFile.failStatementAt(0);
   fireEvent(screen.getByTestId('timeline'), 'endReached');

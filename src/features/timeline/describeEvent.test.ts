@@ -17,7 +17,7 @@ function joinSegments(segments: TextSegment[]): string {
   return segments.map(({ text }) => text).join('');
 }
 
-it('titles each kind of event', async () => {
+test('titles each kind of event', async () => {
   const titles = (await describeSampleEvents('')).map(({ title }) => joinSegments(title));
   expect(titles).toEqual(
     expect.arrayContaining([
@@ -31,19 +31,19 @@ it('titles each kind of event', async () => {
   );
 });
 
-it('adds a matching field that the row does not otherwise show', async () => {
+test('adds a matching field that the row does not otherwise show', async () => {
   const [description] = await describeSampleEvents('liver');
   expect(description?.excerpts.map(joinSegments)).toEqual([
     'Stopped after 16 weeks because liver enzymes kept rising.',
   ]);
 });
 
-it('adds no line for a term that is in the subtitle', async () => {
+test('adds no line for a term that is in the subtitle', async () => {
   const descriptions = await describeSampleEvents('knee treatment added');
   expect(descriptions).toMatchObject([{ excerpts: [], attachment: null }]);
 });
 
-it('labels a reference number that matches', async () => {
+test('labels a reference number that matches', async () => {
   const [description] = await describeSampleEvents('c55120');
   expect(description?.reference).toEqual({
     label: [{ text: 'Call reference', isMatch: false }],
@@ -51,7 +51,7 @@ it('labels a reference number that matches', async () => {
   });
 });
 
-it('quotes the recognized text of an attachment at the match', async () => {
+test('quotes the recognized text of an attachment at the match', async () => {
   const [description] = await describeSampleEvents('ombudsman');
   expect(description?.attachment?.excerpt).toContainEqual({ text: 'ombudsman', isMatch: true });
 });

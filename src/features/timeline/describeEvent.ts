@@ -14,7 +14,7 @@ import {
   type TextSegment,
 } from './searchMatches';
 
-const MAXIMUM_MATCHED_FIELD_COUNT = 2;
+const MAX_MATCHED_FIELD_COUNT = 2;
 
 /** The text of a timeline row. */
 export interface EventDescription {
@@ -73,7 +73,7 @@ export function describeEvent(
     .filter((text) => text !== event.body)
     .map((text) => highlightExcerpt(text, remainingTerms))
     .filter(hasMatch)
-    .slice(0, MAXIMUM_MATCHED_FIELD_COUNT);
+    .slice(0, MAX_MATCHED_FIELD_COUNT);
   const body = event.body?.trim()
     ? [highlightText(createExcerpt(event.body, remainingTerms), terms)]
     : [];

@@ -4,25 +4,25 @@ const biologic = { id: 'biologic', patientName: null };
 const kneeMri = { id: 'kneeMri', patientName: 'Theo' };
 const wheelchair = { id: 'wheelchair', patientName: 'Mom' };
 
-it('lists the people by name, and the unnamed person last', () => {
+test('lists the people by name, and the unnamed person last', () => {
   expect(listPeople([biologic, kneeMri, wheelchair, kneeMri])).toEqual(['Mom', 'Theo', null]);
 });
 
-it('keeps the unnamed person as a selection', () => {
+test('keeps the unnamed person as a selection', () => {
   expect(resolveSelection({ patientName: null }, [biologic, kneeMri])).toEqual({
     patientName: null,
   });
 });
 
-it('drops a treatment that no longer exists', () => {
+test('drops a treatment that no longer exists', () => {
   expect(resolveSelection({ treatmentId: 'wheelchair' }, [biologic])).toEqual({});
 });
 
-it('drops a treatment of another person than the selected one', () => {
+test('drops a treatment of another person than the selected one', () => {
   const selection = { treatmentId: 'wheelchair', patientName: 'Theo' };
   expect(resolveSelection(selection, [kneeMri, wheelchair])).toEqual({ patientName: 'Theo' });
 });
 
-it('drops the person when only one is left', () => {
+test('drops the person when only one is left', () => {
   expect(resolveSelection({ patientName: 'Mom' }, [wheelchair])).toEqual({});
 });

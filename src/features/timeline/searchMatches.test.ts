@@ -14,7 +14,7 @@ function formatSegments(segments: TextSegment[]): string {
 }
 
 describe('highlightText', () => {
-  it.each([
+  test.each([
     ['Fax it, then fax again', 'fax', '[Fax] it, then [fax] again'],
     ['Ask Renée today', 'renee', 'Ask [Renée] today'],
     ['Jose\u0301 and Rene\u0301e', 'jose renee', '[Jose\u0301] and [Rene\u0301e]'],
@@ -26,7 +26,7 @@ describe('highlightText', () => {
     expect(formatSegments(highlightText(text, parseSearchTerms(query)))).toBe(expectedText);
   });
 
-  it('never changes the text', () => {
+  test('never changes the text', () => {
     const text = fc.string({ unit: fc.constantFrom(...'aAé\u0301ßﬁ -🎉') });
     const property = fc.property(text, text, (value, query) => {
       const segments = highlightText(value, parseSearchTerms(query));
@@ -37,7 +37,7 @@ describe('highlightText', () => {
 });
 
 describe('highlightIdentifier', () => {
-  it.each([
+  test.each([
     ['pa 2026 0048', '[PA]-[2026]-[0048]291'],
     ['20260048', 'PA-[2026-0048]291'],
   ])('marks the digits for "%s"', (query, expectedText) => {
@@ -47,20 +47,20 @@ describe('highlightIdentifier', () => {
 });
 
 describe('createExcerpt', () => {
-  it('starts at a word shortly before a distant match', () => {
+  test('starts at a word shortly before a distant match', () => {
     const text = `${'Preliminary words. '.repeat(200)}Ask the ombudsman.`;
     expect(createExcerpt(text, parseSearchTerms('ombudsman'))).toBe(
       '…Preliminary words. Ask the ombudsman.',
     );
   });
 
-  it('starts at the beginning when the match is near it', () => {
+  test('starts at the beginning when the match is near it', () => {
     expect(createExcerpt('Ask the\n\nombudsman.', parseSearchTerms('ombudsman'))).toBe(
       'Ask the ombudsman.',
     );
   });
 
-  it('marks the end of a shortened text', () => {
+  test('marks the end of a shortened text', () => {
     expect(createExcerpt('word '.repeat(1000), [])).toMatch(/^word .{100,200}…$/);
   });
 });

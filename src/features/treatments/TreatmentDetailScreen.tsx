@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 
 import { getRecord } from '@/database/records';
 import { listRequests } from '@/database/requests';
@@ -9,11 +8,11 @@ import type { Treatment } from '@/domain/treatment';
 import { DetailActions } from '@/features/common/DetailActions';
 import { NotesSection } from '@/features/common/NotesSection';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { CommunicationSection } from '@/features/communications/CommunicationSection';
 import { SwipeToDelete } from '@/features/deletion/SwipeToDelete';
-import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
+import { useDeleteAction } from '@/features/deletion/useDeleteAction';
 import { useCapGuard } from '@/features/pro/useCapGuard';
 import { RequestRow } from '@/features/requests/RequestRow';
 import { strings } from '@/i18n';
@@ -51,11 +50,7 @@ function LoadedTreatment({
   const { id, name, patientName } = treatment;
   const menu = useDisclosure();
   const openWithinCap = useCapGuard();
-  const deleteRecord = useDeleteRecord();
-
-  async function deleteTreatment(): Promise<void> {
-    if (await deleteRecord('treatment', id)) navigateBack();
-  }
+  const deleteAction = useDeleteAction('treatment', id, text.delete);
 
   return (
     <HeroScreen
@@ -107,7 +102,7 @@ function LoadedTreatment({
             icon: Share,
             onPress: () => router.push(`/export?treatmentId=${id}`),
           },
-          { label: text.delete, icon: Trash, isDestructive: true, onPress: deleteTreatment },
+          deleteAction,
         ]}
       />
     </HeroScreen>

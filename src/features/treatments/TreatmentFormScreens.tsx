@@ -5,7 +5,7 @@ import { createTreatment, updateTreatment } from '@/database/treatments';
 import { treatmentSchema } from '@/domain/treatment';
 import { RecordForm } from '@/features/common/form/RecordForm';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 

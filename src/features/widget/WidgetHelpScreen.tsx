@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { useDependencies } from '@/features/common/DependenciesContext';
 import { LOCAL_QUERY_KEY } from '@/features/common/localQueryKey';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useSettings, useUpdateSettings } from '@/features/common/useSettings';
 import { strings } from '@/i18n';
 import { RowGroup } from '@/ui/RowGroup';

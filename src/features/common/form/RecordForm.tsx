@@ -14,7 +14,7 @@ import { SubmitCountContext } from '@/ui/scrollIntoView';
 
 import { useDependencies } from '../DependenciesContext';
 import { QueryScreen } from '../QueryScreen';
-import { navigateBack } from '../routes';
+import { navigateBack } from '../navigateBack';
 import type { FormValues } from './getChangedValues';
 import { type RecordFormOptions, useRecordForm } from './useRecordForm';
 

@@ -2,10 +2,10 @@ import { readArchive } from '@/database/archiveExport';
 import type { Session } from '@/database/database';
 import type { ArchiveRecord } from '@/domain/archive';
 import { strings } from '@/i18n';
-import { formatDate } from '@/i18n/formatDate';
+import { formatDate, formatOptionalDate } from '@/i18n/formatDate';
 
 import { type ArchiveIndex, indexArchive } from './indexArchive';
-import { formatOptionalDate, renderEvents, renderFacts, renderHeading } from './markdownBlocks';
+import { renderEvents, renderFacts, renderHeading } from './markdownBlocks';
 import {
   FIRST_SORT_KEY,
   listCommunicationEvents,

@@ -17,10 +17,6 @@ export interface MarkdownEvent {
   quote?: string;
 }
 
-export function formatOptionalDate(date: CalendarDate | null): string | null {
-  return date && formatDate(date);
-}
-
 export function renderHeading(level: 1 | 2, text: string): string {
   return `${'#'.repeat(level)} ${escapeInlineText(text)}`;
 }

@@ -1,10 +1,10 @@
 import type { ArchiveRecord } from '@/domain/archive';
 import { addCalendarDays, getTimeOfDay } from '@/domain/calendarDate';
 import { strings } from '@/i18n';
-import { formatDate, formatTime } from '@/i18n/formatDate';
+import { formatDate, formatOptionalDate, formatTime } from '@/i18n/formatDate';
 
 import type { ArchiveIndex } from './indexArchive';
-import { type Fact, formatOptionalDate, type MarkdownEvent } from './markdownBlocks';
+import { type Fact, type MarkdownEvent } from './markdownBlocks';
 
 const { labels } = strings;
 const text = strings.export.document;

@@ -13,7 +13,7 @@ import type { Content } from '../html/markup';
 
 const text = strings.reports.printed;
 
-export function formatOptionalDate(date: CalendarDate | null): string {
+export function formatDateCell(date: CalendarDate | null): string {
   return date ? formatDate(date) : EMPTY_CELL;
 }
 

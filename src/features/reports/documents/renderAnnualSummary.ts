@@ -14,7 +14,7 @@ import {
 } from '../html/blocks';
 import { type Content, markup, type Markup } from '../html/markup';
 import { renderTable } from '../html/table';
-import { formatOptionalDate, renderTreatmentCell } from './formatValues';
+import { formatDateCell, renderTreatmentCell } from './formatValues';
 import { renderCountTable, renderMonthChart } from './renderCounts';
 
 const { fields, annual } = strings.reports.printed;
@@ -35,7 +35,7 @@ function renderRequests({ requests }: YearSummary): Markup {
     ],
     requests.map(({ record }) => ({
       cells: [
-        formatOptionalDate(record.submittedOn),
+        formatDateCell(record.submittedOn),
         renderTreatmentCell(record.treatment),
         record.insurer ?? EMPTY_CELL,
         labels.requestStatus[record.status],
@@ -56,11 +56,11 @@ function renderAppeals({ appeals }: YearSummary): Markup {
     ],
     appeals.map(({ record, treatment }) => ({
       cells: [
-        formatOptionalDate(record.filedOn),
+        formatDateCell(record.filedOn),
         renderTreatmentCell(treatment),
         record.level ? labels.caseLevel[record.level] : EMPTY_CELL,
         labels.caseOutcome[record.outcome],
-        formatOptionalDate(record.decidedOn),
+        formatDateCell(record.decidedOn),
       ],
     })),
   );

@@ -20,7 +20,7 @@ import { type Content, markup, type Markup } from '../html/markup';
 import { renderTable } from '../html/table';
 import {
   formatApprovalPeriod,
-  formatOptionalDate,
+  formatDateCell,
   joinParts,
   listReferenceFacts,
   renderTreatmentCell,
@@ -55,7 +55,7 @@ function renderOverview(entries: NumberedEntry[]): Markup {
         number,
         renderTreatmentCell(request.treatment),
         request.insurer ?? EMPTY_CELL,
-        formatOptionalDate(request.submittedOn),
+        formatDateCell(request.submittedOn),
         strings.labels.requestStatus[request.status],
         daysToDecision ?? EMPTY_CELL,
       ],

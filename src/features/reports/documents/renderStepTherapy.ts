@@ -15,7 +15,7 @@ import { EMPTY_CELL, renderDetail, renderFigures, renderSection } from '../html/
 import { renderAxis, renderSpan } from '../html/charts';
 import { type Content, markup, type Markup } from '../html/markup';
 import { renderTable } from '../html/table';
-import { formatMonthName, formatOptionalDate } from './formatValues';
+import { formatMonthName, formatDateCell } from './formatValues';
 
 const text = strings.reports.printed;
 const { stepTherapy } = text;
@@ -27,7 +27,7 @@ function getDrugName({ record }: Trial): string {
 }
 
 function renderEnd({ isOngoing, record: { trialEnd } }: Trial): Content {
-  if (!isOngoing) return formatOptionalDate(trialEnd);
+  if (!isOngoing) return formatDateCell(trialEnd);
   return [
     stepTherapy.ongoing,
     renderDetail(trialEnd && stepTherapy.plannedEnd(formatDate(trialEnd))),
@@ -88,7 +88,7 @@ export function renderTrialTable(trials: Trial[]): Markup {
             request.treatment.name,
             renderDetail(joinDetails(request.treatment.patientName, request.insurer)),
           ],
-          formatOptionalDate(record.trialStart),
+          formatDateCell(record.trialStart),
           renderEnd(trial),
           renderLength(trial),
         ],

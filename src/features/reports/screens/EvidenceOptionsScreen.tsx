@@ -6,7 +6,7 @@ import { useState } from 'react';
 import type { ReportRequest } from '@/database/reportRecords';
 import { useAttachSheet } from '@/features/attachments/useAttachSheet';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 import { formatByteCount } from '@/i18n/formatByteCount';

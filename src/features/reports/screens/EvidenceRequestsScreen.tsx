@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 
 import { type EvidenceRequestSummary, listEvidenceRequests } from '@/database/reportChoices';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { StatusBadge } from '@/features/requests/StatusBadge';
 import { strings } from '@/i18n';

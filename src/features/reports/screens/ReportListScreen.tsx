@@ -7,7 +7,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import Scale from 'lucide-react-native/icons/scale';
 
 import { isPeriodReportKind, REPORT_KINDS, type ReportKind } from '@/domain/report';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import type { IconComponent } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';

@@ -8,7 +8,7 @@ import { listTreatments } from '@/database/treatments';
 import type { PeriodReportKind } from '@/domain/report';
 import { FormDateField } from '@/features/common/form/formFields';
 import { QueryScreen } from '@/features/common/QueryScreen';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 import { getIssueMessage } from '@/i18n/getIssueMessage';

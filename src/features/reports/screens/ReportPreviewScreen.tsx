@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { RecordNotFoundError } from '@/domain/record';
 import type { ReportSelection } from '@/domain/report';
 import { RecordNotFound } from '@/features/common/RecordNotFound';
-import { navigateBack } from '@/features/common/routes';
+import { navigateBack } from '@/features/common/navigateBack';
 import { strings } from '@/i18n';
 import { formatByteCount } from '@/i18n/formatByteCount';
 import { Button } from '@/ui/Button';
