@@ -1,8 +1,8 @@
 import { and, desc, eq, isNull, min } from 'drizzle-orm';
 
-import type { Denial, DenialFields, DenialFormFields } from '@/domain/denial';
+import { type Denial, type DenialFormFields, getResultingStatus } from '@/domain/denial';
 import type { ApprovalPeriod } from '@/domain/request';
-import { isApprovalStatus, type RecordedStatus } from '@/domain/requestStatus';
+import { isApprovalStatus } from '@/domain/requestStatus';
 import { assertOnOrAfter, assertOnOrBefore, FieldValidationError } from '@/domain/validation';
 
 import type { Session } from './database';
@@ -23,10 +23,6 @@ export async function listDenials(session: Session, requestId: string): Promise<
     .from(denials)
     .where(and(eq(denials.requestId, requestId), isNull(denials.deletedAt)))
     .orderBy(desc(denials.decidedOn), desc(denials.createdAt));
-}
-
-export function getResultingStatus({ isPartial }: DenialFields): RecordedStatus {
-  return isPartial ? 'partially_approved' : 'denied';
 }
 
 /** Sets the status that the denial causes. `period` applies to a partial denial. */

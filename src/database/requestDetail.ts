@@ -1,9 +1,10 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
 
+import { removeExpiry } from '@/domain/requestStatus';
+
 import type { Session } from './database';
 import { listDenials } from './denials';
 import { findRecord, getRecord } from './records';
-import { getRecordedStatus } from './requestStatus';
 import { cases, requests } from './schema';
 import { listStatusChanges } from './statusChanges';
 
@@ -26,11 +27,12 @@ function listAppeals(session: Session, requestId: string) {
 export async function getRequestDetail(session: Session, id: string) {
   const request = await getRecord(session, 'request', id);
   const { treatmentId, previousRequestId } = request;
+  const history = await listStatusChanges(session, id);
   return {
     request,
-    recordedStatus: await getRecordedStatus(session, request),
+    recordedStatus: removeExpiry(request.status, history),
     treatment: await getRecord(session, 'treatment', treatmentId),
-    history: await listStatusChanges(session, id),
+    history,
     denials: await listDenials(session, id),
     appeals: await listAppeals(session, id),
     previousRequest: previousRequestId

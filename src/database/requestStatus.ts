@@ -8,6 +8,7 @@ import {
   isDecisionStatus,
   isTransitionAllowed,
   type RecordedStatus,
+  removeExpiry,
 } from '@/domain/requestStatus';
 import type { StatusFormFields } from '@/domain/statusChange';
 import { assertOnOrAfter, FieldValidationError } from '@/domain/validation';
@@ -23,8 +24,7 @@ export async function getRecordedStatus(
   request: Pick<AuthorizationRequest, 'id' | 'status'>,
 ): Promise<RecordedStatus> {
   if (request.status !== 'expired') return request.status;
-  const history = await listStatusChanges(session, request.id);
-  return history.findLast(({ status }) => isApprovalStatus(status))?.status ?? 'approved';
+  return removeExpiry(request.status, await listStatusChanges(session, request.id));
 }
 
 /** Stores `status` with `changes`; an approval whose period has ended is stored as expired. */

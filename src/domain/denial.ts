@@ -11,6 +11,7 @@ import {
 } from './fieldSchemas';
 import type { RecordMetadata } from './record';
 import { approvalPeriodShape, checkApprovalPeriod } from './request';
+import type { RecordedStatus } from './requestStatus';
 
 export const DENIAL_REASONS = [
   'not_medically_necessary',
@@ -52,3 +53,7 @@ export const denialFormSchema = denialSchema
 export type DenialFields = z.output<typeof denialSchema>;
 export type DenialFormFields = z.output<typeof denialFormSchema>;
 export type Denial = DenialFields & RecordMetadata;
+
+export function getResultingStatus({ isPartial }: DenialFields): RecordedStatus {
+  return isPartial ? 'partially_approved' : 'denied';
+}

@@ -9,3 +9,9 @@ export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): 
   }
   return groups;
 }
+
+/** Returns a function that lists the items of one key, and no items for an unknown key. */
+export function createLookup<Item, Key>(items: Item[], getKey: (item: Item) => Key) {
+  const groups = groupBy(items, getKey);
+  return (key: Key) => groups.get(key) ?? [];
+}

@@ -64,3 +64,12 @@ export function applyExpiry(
   const hasEnded = approvedUntil !== null && approvedUntil < today;
   return isApprovalStatus(status) && hasEnded ? 'expired' : status;
 }
+
+/** The inverse of `applyExpiry`: for an expired request, the approval in `history` that expired. */
+export function removeExpiry(
+  status: RequestStatus,
+  history: readonly { status: RecordedStatus }[],
+): RecordedStatus {
+  if (status !== 'expired') return status;
+  return history.findLast((change) => isApprovalStatus(change.status))?.status ?? 'approved';
+}

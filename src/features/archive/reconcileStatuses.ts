@@ -1,16 +1,15 @@
 import { selectFields } from '@/database/archiveTables';
 import type { Session } from '@/database/database';
 import { type ArchiveCollections, type ArchiveRecord, listArchivedFields } from '@/domain/archive';
-import { groupBy } from '@/domain/groupBy';
+import { createLookup } from '@/domain/groupBy';
 
 import type { ParsedArchive } from './incomingRecord';
 import { findLastChange, inferStatusChange } from './inferStatusChange';
 
 type Collections = Pick<ArchiveCollections, 'requests' | 'statusChanges'>;
 
-function createLookup<Item extends { requestId: string }>(items: Item[]) {
-  const groups = groupBy(items, ({ requestId }) => requestId);
-  return (requestId: string) => groups.get(requestId) ?? [];
+function createRequestLookup<Item extends { requestId: string }>(items: Item[]) {
+  return createLookup(items, ({ requestId }) => requestId);
 }
 
 function selectAll<Name extends keyof Collections>(session: Session, collection: Name) {
@@ -33,10 +32,12 @@ export async function reconcileStatuses(
   const localRequests = indexById(await selectAll(session, 'requests'));
   const localChanges = await selectAll(session, 'statusChanges');
   const mergedChanges = indexById([...localChanges, ...writes.statusChanges]);
-  const listLocalChanges = createLookup(localChanges);
-  const listMergedChanges = createLookup([...mergedChanges.values()]);
-  const listIncomingChanges = createLookup(collections.statusChanges.map(({ record }) => record));
-  const listIncomingDenials = createLookup(collections.denials.map(({ record }) => record));
+  const listLocalChanges = createRequestLookup(localChanges);
+  const listMergedChanges = createRequestLookup([...mergedChanges.values()]);
+  const listIncomingChanges = createRequestLookup(
+    collections.statusChanges.map(({ record }) => record),
+  );
+  const listIncomingDenials = createRequestLookup(collections.denials.map(({ record }) => record));
   const requests = indexById(writes.requests);
   const statusChanges = [...writes.statusChanges];
 

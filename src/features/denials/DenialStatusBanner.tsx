@@ -1,5 +1,5 @@
-import { applyDenialStatus, getResultingStatus } from '@/database/denials';
-import type { Denial } from '@/domain/denial';
+import { applyDenialStatus } from '@/database/denials';
+import { type Denial, getResultingStatus } from '@/domain/denial';
 import type { RequestStatus } from '@/domain/requestStatus';
 import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
 import { strings } from '@/i18n';

@@ -1,12 +1,14 @@
 import type { Archive, ArchiveRecord } from '@/domain/archive';
 import { getCalendarDate, type Instant } from '@/domain/calendarDate';
-import { groupBy } from '@/domain/groupBy';
+import { createLookup } from '@/domain/groupBy';
 import { isLiveChange } from '@/domain/statusChange';
 
-function createLookup<Item extends ArchiveRecord>(items: Item[], getKey: (item: Item) => string) {
+function createSortedLookup<Item extends ArchiveRecord>(
+  items: Item[],
+  getKey: (item: Item) => string,
+) {
   const itemsByAge = [...items].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-  const groups = groupBy(itemsByAge, getKey);
-  return (parentId: string) => groups.get(parentId) ?? [];
+  return createLookup(itemsByAge, getKey);
 }
 
 /** Returns functions that list the children of a record, oldest first. */
@@ -14,20 +16,20 @@ export function indexArchive(archive: Archive, timeZone: string) {
   return {
     timeZone,
     getDate: (instant: Instant) => getCalendarDate(instant, timeZone),
-    listRequests: createLookup(archive.requests, ({ treatmentId }) => treatmentId),
-    listStatusChanges: createLookup(
+    listRequests: createSortedLookup(archive.requests, ({ treatmentId }) => treatmentId),
+    listStatusChanges: createSortedLookup(
       archive.statusChanges.filter(isLiveChange),
       ({ requestId }) => requestId,
     ),
-    listDenials: createLookup(archive.denials, ({ requestId }) => requestId),
-    listCases: createLookup(archive.cases, ({ requestId }) => requestId),
+    listDenials: createSortedLookup(archive.denials, ({ requestId }) => requestId),
+    listCases: createSortedLookup(archive.cases, ({ requestId }) => requestId),
     /** For a treatment, lists the communications that have no request. */
-    listCommunications: createLookup(
+    listCommunications: createSortedLookup(
       archive.communications,
       ({ requestId, treatmentId }) => requestId ?? treatmentId,
     ),
-    listReferences: createLookup(archive.references, ({ ownerId }) => ownerId),
-    listAttachments: createLookup(archive.attachments, ({ ownerId }) => ownerId),
+    listReferences: createSortedLookup(archive.references, ({ ownerId }) => ownerId),
+    listAttachments: createSortedLookup(archive.attachments, ({ ownerId }) => ownerId),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ReportRequest } from '@/database/reportRecords';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { Denial } from '@/domain/denial';
+import { type Denial, getResultingStatus } from '@/domain/denial';
 import type { StatusChange } from '@/domain/statusChange';
 import { strings } from '@/i18n';
 
@@ -27,7 +27,7 @@ function createDenialEvent(denial: Denial): ReportEvent {
 
 /** An imported status change has no `denialId`, so its date identifies its denial. */
 function isCausedBy(change: StatusChange, denial: Denial): boolean {
-  const status = denial.isPartial ? 'partially_approved' : 'denied';
+  const status = getResultingStatus(denial);
   const isSameDecision = change.status === status && change.changedOn === denial.decidedOn;
   return change.denialId === denial.id || isSameDecision;
 }

@@ -1,7 +1,7 @@
 import type { ReportRequest } from '@/database/reportRecords';
 import { type CalendarDate, countDaysBetween, getCalendarDate } from '@/domain/calendarDate';
 import type { Case } from '@/domain/case';
-import { isApprovalStatus, isDecisionStatus, type RecordedStatus } from '@/domain/requestStatus';
+import { isDecisionStatus, type RecordedStatus, removeExpiry } from '@/domain/requestStatus';
 
 import { getMedian } from './statistics';
 
@@ -28,8 +28,7 @@ export function getMedianDaysToDecision(requests: ReportRequest[]): number | nul
 
 /** The status before expiry: an approval that has since ended still counts as an approval. */
 export function getOutcome({ status, statusChanges }: ReportRequest): RecordedStatus {
-  if (status !== 'expired') return status;
-  return statusChanges.findLast((change) => isApprovalStatus(change.status))?.status ?? 'approved';
+  return removeExpiry(status, statusChanges);
 }
 
 /** A decided case was filed even if the date was not recorded. A future date is only a plan. */
