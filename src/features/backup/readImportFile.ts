@@ -2,7 +2,7 @@ import type { Dependencies } from '@/database/dependencies';
 import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_MEGABYTES } from '@/domain/archive';
 import type { ParsedArchive } from '@/features/archive/incomingRecord';
 import { parseArchive } from '@/features/archive/parseArchive';
-import type { TaskOptions } from '@/features/archive/progress';
+import { createProgressCounter, type TaskOptions } from '@/features/archive/progress';
 import { TransferError } from '@/features/archive/TransferError';
 import { strings } from '@/i18n';
 import { getToday } from '@/services/clock';
@@ -39,10 +39,16 @@ async function readArchiveFile(reader: ChunkReader) {
   return { text: decodeText(await reader.read(0, reader.size)), backupIndex: null };
 }
 
-async function readBackupFile(reader: ChunkReader) {
+async function readBackupFile(reader: ChunkReader, { signal }: TaskOptions) {
   const backupIndex = indexBackupEntries(await listZipEntries(reader));
-  if (!backupIndex.archiveEntry) throw new TransferError(strings.backup.errors.noArchive);
-  const bytes = await readZipEntryBytes(reader, backupIndex.archiveEntry, MAX_ARCHIVE_BYTES);
+  const { archiveEntry } = backupIndex;
+  if (!archiveEntry) throw new TransferError(strings.backup.errors.noArchive);
+
+  // Reports no progress, which belongs to parsing, but keeps Cancel working during the CRC.
+  const advanceProgress = createProgressCounter(archiveEntry.size, { signal });
+  const bytes = await readZipEntryBytes(reader, archiveEntry, MAX_ARCHIVE_BYTES, (chunk) =>
+    advanceProgress(chunk.length),
+  );
   return { text: decodeText(bytes), backupIndex };
 }
 
@@ -53,7 +59,7 @@ export async function readImportFile(
   options: TaskOptions = {},
 ): Promise<ImportFile> {
   const { text, backupIndex } = await runWithReader(fileStore, uri, async (reader) =>
-    (await hasZipSignature(reader)) ? readBackupFile(reader) : readArchiveFile(reader),
+    (await hasZipSignature(reader)) ? readBackupFile(reader, options) : readArchiveFile(reader),
   );
   const time = { now: clock.getNow().toISOString(), today: getToday(clock) };
   const archive = await parseArchive(text, time, options);

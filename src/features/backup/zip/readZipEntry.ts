@@ -51,9 +51,13 @@ export async function readZipEntryBytes(
   source: ByteSource,
   entry: ZipEntry,
   maxSize: number,
+  onChunk?: ChunkHandler,
 ): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
-  await readZipEntry(source, entry, maxSize, (chunk) => void chunks.push(chunk));
+  await readZipEntry(source, entry, maxSize, async (chunk) => {
+    chunks.push(chunk);
+    await onChunk?.(chunk);
+  });
 
   const bytes = new Uint8Array(entry.size);
   let offset = 0;

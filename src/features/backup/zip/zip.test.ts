@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { CHUNK_SIZE, createMemorySource } from './byteSource';
+import { CHUNK_SIZE, type ChunkHandler, createMemorySource } from './byteSource';
 import { createZipWriter } from './createZipWriter';
 import { listZipEntries } from './listZipEntries';
 import { readZipEntryBytes } from './readZipEntry';
@@ -18,11 +18,11 @@ async function writeZip(entries: Record<string, string>): Promise<Uint8Array> {
   return new Uint8Array(Buffer.concat(chunks));
 }
 
-async function readZip(bytes: Uint8Array): Promise<Record<string, string>> {
+async function readZip(bytes: Uint8Array, onChunk?: ChunkHandler): Promise<Record<string, string>> {
   const source = createMemorySource(bytes);
   const entries: Record<string, string> = {};
   for (const entry of await listZipEntries(source)) {
-    entries[entry.name] = strFromU8(await readZipEntryBytes(source, entry, MAX_SIZE));
+    entries[entry.name] = strFromU8(await readZipEntryBytes(source, entry, MAX_SIZE, onChunk));
   }
   return entries;
 }
@@ -49,6 +49,15 @@ test('reads deflated entries', async () => {
   const text = Array.from({ length: 100_000 }, (_, index) => index).join();
 
   expect(await readZip(zipSync({ 'a.txt': strToU8(text) }))).toEqual({ 'a.txt': text });
+});
+
+test('stops reading an entry when onChunk rejects', async () => {
+  const bytes = await writeZip({ 'a.txt': 'x'.repeat(MAX_SIZE) });
+  const onChunk = jest.fn().mockRejectedValue(new Error('cancelled'));
+
+  await expect(readZip(bytes, onChunk)).rejects.toThrow('cancelled');
+
+  expect(onChunk).toHaveBeenCalledTimes(1);
 });
 
 test('reads a ZIP64 directory', async () => {
