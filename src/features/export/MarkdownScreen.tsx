@@ -3,14 +3,11 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Session } from '@/database/database';
-import { listTreatments } from '@/database/treatments';
 import { FailureBanner } from '@/features/archive/FailureBanner';
 import { useDependencies } from '@/features/common/DependenciesContext';
 import { listTreatmentOptions } from '@/features/common/treatmentLabels';
 import { QueryScreen } from '@/features/common/QueryScreen';
 import { navigateBack } from '@/features/common/navigateBack';
-import { useDatabaseQuery } from '@/features/common/useDatabaseQuery';
 import { strings } from '@/i18n';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -20,21 +17,15 @@ import { SelectField } from '@/ui/SelectField';
 import { spacing } from '@/ui/tokens';
 
 import { shareMarkdown } from './exportFiles';
-import { createMarkdownBlocks } from './markdown/createMarkdownBlocks';
 import { MarkdownPreview } from './MarkdownPreview';
+import { type MarkdownExport, useMarkdown } from './useMarkdown';
 
 const ALL_RECORDS = 'all';
 const text = strings.export;
 
-async function loadMarkdown(session: Session, scope: string) {
-  const treatments = await listTreatments(session);
-  const treatment = treatments.find(({ id }) => id === scope);
-  return { treatments, treatment, blocks: await createMarkdownBlocks(session, treatment?.id) };
-}
-
 export function MarkdownScreen({ initialTreatmentId }: { initialTreatmentId?: string }) {
   const [scope, setScope] = useState(initialTreatmentId ?? ALL_RECORDS);
-  const query = useDatabaseQuery(['markdown', scope], (session) => loadMarkdown(session, scope));
+  const query = useMarkdown(scope);
 
   return (
     <QueryScreen query={query} title={text.markdown}>
@@ -43,7 +34,7 @@ export function MarkdownScreen({ initialTreatmentId }: { initialTreatmentId?: st
   );
 }
 
-interface ContentProps extends Awaited<ReturnType<typeof loadMarkdown>> {
+interface ContentProps extends MarkdownExport {
   onChangeScope: (scope: string) => void;
 }
 

@@ -1,4 +1,5 @@
 import type { TimelineFilter } from '@/domain/timelineEvent';
+import { compareNames } from '@/i18n/compareNames';
 
 export type FilterSelection = Omit<TimelineFilter, 'searchText'>;
 
@@ -10,7 +11,7 @@ interface FilterableTreatment {
 /** Treatments without a patient name count as one person, who comes last. */
 export function listPeople(treatments: readonly FilterableTreatment[]): (string | null)[] {
   const patientNames = [...new Set(treatments.map(({ patientName }) => patientName))];
-  const names = patientNames.filter((name) => name !== null).sort((a, b) => a.localeCompare(b));
+  const names = patientNames.filter((name) => name !== null).sort(compareNames);
   return patientNames.includes(null) ? [...names, null] : names;
 }
 

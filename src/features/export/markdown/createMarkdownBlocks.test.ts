@@ -3,6 +3,7 @@ import MarkdownIt from 'markdown-it';
 import type { Database } from '@/database/database';
 import { deleteRecord } from '@/database/deletionBatch';
 import { undoLastStatusChange } from '@/database/requestStatus';
+import { CancelledError } from '@/features/archive/progress';
 
 import { addRecordTree } from '../../../../test/addRecordTree';
 import {
@@ -38,6 +39,25 @@ test('has a heading per treatment and a subheading per request', async () => {
     '## Request to Example Health, submitted Nov 3, 2026',
     '# Wheelchair',
   ]);
+});
+
+test('orders treatments without regard to case and accents', async () => {
+  for (const name of ['Zoloft', 'Épidurale', 'adalimumab']) await addTreatment(database, { name });
+
+  expect((await exportMarkdown()).match(/^#.*/gm)).toEqual([
+    '# adalimumab',
+    '# Épidurale',
+    '# Zoloft',
+  ]);
+});
+
+test('stops when its signal aborts', async () => {
+  await addTreatment(database);
+  const options = { signal: AbortSignal.abort() };
+
+  const result = database.read((session) => createMarkdownBlocks(session, undefined, options));
+
+  await expect(result).rejects.toThrow(CancelledError);
 });
 
 test('omits an undone status change', async () => {

@@ -1,7 +1,9 @@
 import { readArchive } from '@/database/archiveExport';
 import type { Session } from '@/database/database';
 import type { ArchiveRecord } from '@/domain/archive';
+import { createProgressCounter, type TaskOptions } from '@/features/archive/progress';
 import { strings } from '@/i18n';
+import { compareNames } from '@/i18n/compareNames';
 import { formatDate, formatOptionalDate } from '@/i18n/formatDate';
 
 import { type ArchiveIndex, indexArchive } from './indexArchive';
@@ -65,15 +67,19 @@ function renderTreatment(index: ArchiveIndex, treatment: ArchiveRecord<'treatmen
 export async function createMarkdownBlocks(
   session: Session,
   treatmentId?: string,
+  options: TaskOptions = {},
 ): Promise<string[]> {
   const archive = await readArchive(session);
   const index = indexArchive(archive, session.timeZone);
   const treatments = archive.treatments
     .filter(({ id }) => !treatmentId || id === treatmentId)
-    .sort((a, b) => a.name.localeCompare(b.name, 'en'));
+    .sort((a, b) => compareNames(a.name, b.name));
 
-  return [
-    text.exportedOn(formatDate(session.today)),
-    ...treatments.flatMap((treatment) => renderTreatment(index, treatment)),
-  ];
+  const advanceProgress = createProgressCounter(treatments.length, options);
+  const treatmentBlocks: string[][] = [];
+  for (const treatment of treatments) {
+    treatmentBlocks.push(renderTreatment(index, treatment));
+    await advanceProgress(1);
+  }
+  return [text.exportedOn(formatDate(session.today)), ...treatmentBlocks.flat()];
 }
