@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '@/domain/calendarDate';
@@ -15,7 +16,13 @@ import { spacing } from '@/ui/tokens';
 import { DaysLeftBadge } from './DaysLeftBadge';
 import { getDeadlineAccessibilityLabel, getDueDateLine } from './deadlinePresentation';
 
-export function DeadlineRow({ deadline, today }: { deadline: OpenDeadline; today: CalendarDate }) {
+interface Props {
+  deadline: OpenDeadline;
+  today: CalendarDate;
+}
+
+/** Memoized, because `useScrollToTop` renders the list again on every navigation. */
+export const DeadlineRow = memo(function DeadlineRow({ deadline, today }: Props) {
   return (
     <RowGroup>
       <ListRow
@@ -34,7 +41,7 @@ export function DeadlineRow({ deadline, today }: { deadline: OpenDeadline; today
       </ListRow>
     </RowGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: { marginTop: spacing.xs },

@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import { useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { listTreatments, type TreatmentSummary } from '@/database/treatments';
@@ -33,8 +34,12 @@ export function TreatmentListScreen() {
 
 function TreatmentList({ treatments }: { treatments: TreatmentSummary[] }) {
   const paddingBottom = useTabBarInset();
+  const listRef = useRef<FlatList<TreatmentSummary>>(null);
+  useScrollToTop(listRef);
+
   return (
     <FlatList
+      ref={listRef}
       data={treatments}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TreatmentRow treatment={item} />}

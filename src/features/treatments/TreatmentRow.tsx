@@ -4,6 +4,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pill from 'lucide-react-native/icons/pill';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { memo } from 'react';
 
 import type { TreatmentSummary } from '@/database/treatments';
 import type { TreatmentKind } from '@/domain/treatment';
@@ -23,7 +24,12 @@ const KIND_ICONS: Record<TreatmentKind, IconComponent> = {
   other: ClipboardList,
 };
 
-export function TreatmentRow({ treatment }: { treatment: TreatmentSummary }) {
+/** Memoized, because `useScrollToTop` renders the list again on every navigation. */
+export const TreatmentRow = memo(function TreatmentRow({
+  treatment,
+}: {
+  treatment: TreatmentSummary;
+}) {
   return (
     <RowGroup>
       <SwipeToDelete recordType="treatment" id={treatment.id}>
@@ -39,4 +45,4 @@ export function TreatmentRow({ treatment }: { treatment: TreatmentSummary }) {
       </SwipeToDelete>
     </RowGroup>
   );
-}
+});
