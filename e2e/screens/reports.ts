@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { LONG_SAMPLE_IDS, SAMPLE_IDS } from '../../dev/samples/sampleIds';
 import { defineScreens } from '../support/defineScreens';
+import { pressButton, waitForText } from '../support/steps';
 import { expect } from '../support/test';
 
 const SAMPLES = { isPro: true, hasSampleRecords: true };
@@ -9,8 +10,7 @@ const LONG_SAMPLES = { ...SAMPLES, hasLongContentRecords: true };
 const EVIDENCE_PATH = `/reports/evidence?requestId=${SAMPLE_IDS.adalimumabRequest}`;
 const LONG_EVIDENCE_PATH = `/reports/evidence?requestId=${LONG_SAMPLE_IDS.request}`;
 
-const waitForText = (page: Page, text: string) => expect(page.getByText(text).last()).toBeVisible();
-const pressPreview = (page: Page) => page.getByRole('button', { name: 'Preview report' }).click();
+const pressPreview = (page: Page) => pressButton(page, 'Preview report');
 
 async function openPreview(page: Page) {
   await pressPreview(page);

@@ -56,8 +56,8 @@ async function listSeriousViolations(page: Page) {
 }
 
 /**
- * Declares the states of a feature's screens. `npm test` checks each with axe, and
- * `npm run screenshots` writes each in two sizes and both color schemes.
+ * Declares the states of a feature's screens. `npm test` checks each with axe, large and light and
+ * then small and dark. `npm run screenshots` writes each in both sizes and both color schemes.
  */
 export function defineScreens(featureName: string, states: Record<string, SetUpState>) {
   for (const [stateName, setUpState] of Object.entries(states)) {
@@ -67,6 +67,9 @@ export function defineScreens(featureName: string, states: Record<string, SetUpS
       if (testInfo.project.name === 'screenshots') {
         await writeScreenshots(page, featureName, stateName);
       } else {
+        expect(await listSeriousViolations(page)).toEqual([]);
+        await page.setViewportSize(SMALL_PHONE);
+        await page.emulateMedia({ colorScheme: 'dark' });
         expect(await listSeriousViolations(page)).toEqual([]);
       }
     });
