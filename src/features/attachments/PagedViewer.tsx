@@ -23,7 +23,7 @@ export function PagedViewer({
       shareButton={shareButton}
       controls={
         <Text variant="secondaryStrong" color="textSecondary" aria-live="polite">
-          {strings.attachments.viewer.pagePosition(pageNumber, pageCount)}
+          {strings.ui.pagePosition(pageNumber, pageCount)}
         </Text>
       }
     >

@@ -12,13 +12,13 @@ import { strings } from '@/i18n';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
+import { ProgressScreen } from '@/ui/ProgressScreen';
 import { RowGroup } from '@/ui/RowGroup';
 import { Screen } from '@/ui/Screen';
 import { ScreenHeader } from '@/ui/ScreenHeader';
 
 import { BackupAdvice } from './BackupAdvice';
 import { type Backup, createBackup } from './createBackup';
-import { ProgressScreen } from './ProgressScreen';
 import { useBackupStatus } from './useBackupStatus';
 import { useCancellableTask } from './useCancellableTask';
 

@@ -1,9 +1,9 @@
 import { strings } from '@/i18n';
+import { ProgressScreen } from '@/ui/ProgressScreen';
 
 import { ImportIntro } from './ImportIntro';
 import { ImportReview } from './ImportReview';
 import { ImportSummary } from './ImportSummary';
-import { ProgressScreen } from './ProgressScreen';
 import { useImport } from './useImport';
 
 const text = strings.archive;

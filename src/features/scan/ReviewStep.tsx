@@ -81,7 +81,7 @@ export function ReviewStep({
     },
     { label: text.review.remove, icon: Trash, onPress: removePage },
   ];
-  const pagePosition = strings.attachments.viewer.pagePosition(index + 1, pages.length);
+  const pagePosition = strings.ui.pagePosition(index + 1, pages.length);
 
   return (
     <Screen

@@ -1,13 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n';
-import { Button } from '@/ui/Button';
-import { PaperIllustration } from '@/ui/PaperIllustration';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/tokens';
+import { ProgressScreen } from '@/ui/ProgressScreen';
 import { useAndroidBackButton } from '@/ui/useAndroidBackButton';
 
 interface Props {
@@ -23,36 +17,15 @@ export function SavingStep({ printedPageCount, pageCount, onCancel }: Props) {
   const isJoining = printedPageCount >= pageCount;
 
   return (
-    <Screen
-      footer={
-        <Button
-          label={strings.ui.cancel}
-          variant="secondary"
-          isDisabled={isJoining}
-          onPress={onCancel}
-        />
+    <ProgressScreen
+      title={text.title}
+      // Joining the pages counts as one more step.
+      percent={(100 * printedPageCount) / (pageCount + 1)}
+      stepLabel={
+        isJoining ? text.finishing : strings.ui.pagePosition(printedPageCount + 1, pageCount)
       }
-    >
-      <View style={styles.content}>
-        <PaperIllustration />
-        <Text variant="formTitle" role="heading" isCentered>
-          {text.title}
-        </Text>
-        <View style={styles.progress}>
-          {/* Joining the pages counts as one more step. */}
-          <ProgressBar label={text.title} progress={printedPageCount / (pageCount + 1)} />
-          <Text variant="secondary" isCentered aria-live="polite">
-            {isJoining
-              ? text.finishing
-              : strings.attachments.viewer.pagePosition(printedPageCount + 1, pageCount)}
-          </Text>
-        </View>
-      </View>
-    </Screen>
+      isCancellable={!isJoining}
+      onCancel={onCancel}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
-  progress: { width: '75%', gap: spacing.md },
-});

@@ -32,8 +32,6 @@ export const archiveStrings = {
   importing: 'Importing records',
   restoring: 'Restoring the backup',
   progressNote: 'Keep Onrecord open. If you cancel, nothing changes.',
-  cancel: 'Cancel',
-  percent: (percent: number) => `${percent}%`,
   failedTitle: 'Nothing was imported',
   failed: 'Something went wrong on this phone. Your records are unchanged. Try again.',
   createdOn: (date: string) => `Created ${date}`,

@@ -46,7 +46,6 @@ export const attachmentsStrings = {
     share: 'Share',
     shareFailed: 'The file could not be shared. Try again.',
     rename: 'Rename',
-    pagePosition: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     noPreviewTitle: 'This file cannot be shown here',

@@ -41,7 +41,6 @@ export const reportTextStrings = {
   through: (end: string) => `Through ${end}`,
   days: (count: number) => formatCount(count, 'day'),
   footer: (date: string) => `Prepared ${date} from personal records kept in Onrecord`,
-  pageOf: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
   events: {
     submitted: 'Request submitted',
     draft: 'Request drafted',

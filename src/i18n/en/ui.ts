@@ -8,6 +8,8 @@ export const uiStrings = {
   dismiss: 'Dismiss',
   retry: 'Retry',
   loading: 'Loading',
+  percent: (percent: number) => `${percent}%`,
+  pagePosition: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,
   loadFailedTitle: 'This could not be loaded',
   loadFailedMessage: 'Nothing was changed or lost. Try again.',
   clearSearch: 'Clear search',

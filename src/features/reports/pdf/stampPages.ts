@@ -68,7 +68,7 @@ export async function stampFooters(
     if (exhibitLabel) page.drawText(exhibitLabel, { ...line, x: left, font: boldFont });
     else page.drawText(provenance, { ...line, x: left, font, color: grayscale(0.4) });
 
-    const pageLabel = text.pageOf(pageIndex + 1, pages.length);
+    const pageLabel = strings.ui.pagePosition(pageIndex + 1, pages.length);
     const x = right - font.widthOfTextAtSize(pageLabel, FOOTER_FONT_SIZE);
     page.drawText(pageLabel, { ...line, x, font });
   });

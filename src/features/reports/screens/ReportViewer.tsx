@@ -20,7 +20,7 @@ import { spacing } from '@/ui/tokens';
 import type { ReportPdf } from '../createReportPdf';
 import { useShareReport } from './useShareReport';
 
-const { viewer, printed } = strings.reports;
+const { viewer } = strings.reports;
 
 export function ReportViewer({ title, report }: { title: string; report: ReportPdf }) {
   const { uri, pageCount, byteCount, omitted } = report;
@@ -29,7 +29,10 @@ export function ReportViewer({ title, report }: { title: string; report: ReportP
   const shareReport = useShareReport(report);
   const [pageNumber, setPageNumber] = useState(1);
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
-  const eyebrow = joinDetails(printed.pageOf(pageNumber, pageCount), formatByteCount(byteCount));
+  const eyebrow = joinDetails(
+    strings.ui.pagePosition(pageNumber, pageCount),
+    formatByteCount(byteCount),
+  );
 
   return (
     <Screen
