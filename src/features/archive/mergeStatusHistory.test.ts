@@ -10,6 +10,11 @@ import { createTransferFixture } from '../../../test/createTransferFixture';
 const REQUEST_ID = ARCHIVE_IDS.request;
 const PERIOD = { approvedFrom: '2027-01-11', approvedUntil: '2027-06-30' };
 
+const SUBMITTED_ARCHIVE = {
+  ...createMinimalArchive({ request: { status: 'submitted' } }),
+  denials: [],
+};
+
 /** An installation that imported one request, which is denied unless `archive` says otherwise. */
 async function createPhone(archive: object = createMinimalArchive()) {
   const app = await createTransferFixture();
@@ -94,6 +99,26 @@ describe.each([
     expect(await merged.listStatuses()).toEqual(['denied', 'approved', 'withdrawn']);
   });
 
+  test('keeps an approval and its period although the other phone chose Pending later', async () => {
+    const { earlier, later } = await createPhones(SUBMITTED_ARCHIVE);
+    await earlier.changeStatus('approved');
+    await later.changeStatus('pending');
+
+    const merged = await mergePhones(earlier, later);
+
+    expect(await merged.readRequest()).toMatchObject({ status: 'approved', ...PERIOD });
+  });
+
+  test('orders a later Pending of the other phone before the decision', async () => {
+    const { earlier, later } = await createPhones(SUBMITTED_ARCHIVE);
+    await earlier.changeStatus('approved');
+    await later.changeStatus('pending');
+
+    const merged = await mergePhones(earlier, later);
+
+    expect(await merged.listStatuses()).toEqual(['submitted', 'pending', 'approved']);
+  });
+
   test('lets Undo return to the change of the other phone', async () => {
     const { earlier, later } = await createPhones();
     await earlier.changeStatus('approved');
@@ -115,6 +140,20 @@ describe.each([
     await merged.undoStatus();
 
     expect((await merged.readRequest()).submittedOn).toBe('2027-01-11');
+  });
+});
+
+test('a phone that chose Pending late gets the same history from the merged archive', async () => {
+  const { earlier, later } = await createPhones(SUBMITTED_ARCHIVE);
+  await earlier.changeStatus('approved');
+  await later.changeStatus('pending');
+  await importPhone(later, earlier);
+
+  await importPhone(earlier, later);
+
+  expect(await later.readArchive()).toMatchObject({
+    requests: [{ status: 'approved', ...PERIOD }],
+    statusChanges: expect.arrayContaining((await earlier.readArchive()).statusChanges),
   });
 });
 

@@ -5,6 +5,7 @@ import { createLookup } from '@/domain/groupBy';
 
 import type { ParsedArchive } from './incomingRecord';
 import { findLastChange, inferStatusChange } from './inferStatusChange';
+import { moveOutcomesLast } from './moveOutcomesLast';
 
 type Collections = Pick<ArchiveCollections, 'requests' | 'statusChanges'>;
 
@@ -39,7 +40,7 @@ export async function reconcileStatuses(
   );
   const listIncomingDenials = createRequestLookup(collections.denials.map(({ record }) => record));
   const requests = indexById(writes.requests);
-  const statusChanges = [...writes.statusChanges];
+  const statusChanges = indexById(writes.statusChanges);
 
   for (const { record: incoming } of collections.requests) {
     const { id } = incoming;
@@ -50,9 +51,11 @@ export async function reconcileStatuses(
 
     if (written && !incomingChange) {
       const change = inferStatusChange(written, listIncomingDenials(id), history, session.timeZone);
-      if (change) statusChanges.push(change);
+      if (change) statusChanges.set(change.id, change);
     } else if (local && incomingChange) {
-      const status = findLastChange(history)?.status;
+      const outcomes = moveOutcomesLast(history, [listLocalChanges(id), listIncomingChanges(id)]);
+      for (const outcome of outcomes) statusChanges.set(outcome.id, outcome);
+      const status = (outcomes.at(-1) ?? findLastChange(history))?.status;
       const newerChange = written ? incomingChange : findLastChange(listLocalChanges(id));
       if (!status || status === newerChange?.status) continue;
       // The older copy made or undid the last change, so it holds the matching approval period.
@@ -60,5 +63,5 @@ export async function reconcileStatuses(
       requests.set(id, { ...(written ?? local), status, approvedFrom, approvedUntil });
     }
   }
-  return { requests: [...requests.values()], statusChanges };
+  return { requests: [...requests.values()], statusChanges: [...statusChanges.values()] };
 }
