@@ -16,6 +16,7 @@ import type { Database } from './database';
 import { deleteRecord } from './deletionBatch';
 import { setAppealWaived } from './denials';
 import { listOpenDeadlines } from './openDeadlines';
+import { updateRecord } from './records';
 import { changeRequestStatus } from './requestStatus';
 
 const DUE_ON = '2027-01-16';
@@ -120,6 +121,20 @@ describe('appeal_deadline', () => {
     const laterDenial = { decidedOn: '2026-12-20', appealDeadline: DUE_ON };
     const laterDenialId = await addDenial(database, requestId, laterDenial);
     expect(await listOwnerIds('appeal_deadline')).toEqual([laterDenialId]);
+  });
+
+  test('is open for a denial that follows an approval on the same day', async () => {
+    await changeStatus(requestId, 'approved', '2026-12-01');
+    const laterDenial = { decidedOn: '2026-12-01', appealDeadline: DUE_ON };
+    const laterDenialId = await addDenial(database, requestId, laterDenial);
+    expect(await listOwnerIds('appeal_deadline')).toEqual([laterDenialId]);
+  });
+
+  test('stays closed when the appealed denial is deleted and entered again', async () => {
+    await addCase(database, requestId, { denialId, filedOn: '2027-01-05' });
+    await database.write((session) => deleteRecord(session, 'denial', denialId));
+    await addDenial(database, requestId, { appealDeadline: DUE_ON });
+    expect(await listOwnerIds('appeal_deadline')).toEqual([]);
   });
 
   describe('with a second denial on December 20', () => {
@@ -227,6 +242,24 @@ describe('approval_end', () => {
   test('is closed when its renewal is approved', async () => {
     const renewalId = await addApproval({ previousRequestId: await addApproval() });
     expect(await listOwnerIds('approval_end')).toEqual([renewalId]);
+  });
+
+  test('is closed when the renewal of its denied renewal is approved', async () => {
+    const deniedRenewal = { previousRequestId: await addApproval(), status: 'denied' } as const;
+    const previousRequestId = await addRequest(database, treatmentId, deniedRenewal);
+    const renewalId = await addApproval({ previousRequestId });
+    expect(await listOwnerIds('approval_end')).toEqual([renewalId]);
+  });
+
+  test('stays open when an imported renewal link leads back to it', async () => {
+    const requestId = await addApproval();
+    const previousRequestId = await addRequest(database, treatmentId, {
+      previousRequestId: requestId,
+    });
+    await database.write((session) =>
+      updateRecord(session, 'request', requestId, { previousRequestId }),
+    );
+    expect(await listOwnerIds('approval_end')).toEqual([requestId]);
   });
 
   test('opens again when the approved renewal is deleted', async () => {

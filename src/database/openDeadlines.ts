@@ -3,8 +3,8 @@ import type { DeadlineKind, OpenDeadline } from '@/domain/deadline';
 import type { OwnerType } from '@/domain/record';
 
 import { APPEALED_DENIAL_ID } from './appealedDenial';
+import { IS_APPROVED_AFTER_DENIAL } from './approvedDenial';
 import type { Session } from './database';
-import { LIVE_STATUS_CHANGES } from './statusChanges';
 
 // Each branch selects the same columns.
 const OPEN_DEADLINES = `
@@ -14,20 +14,17 @@ const OPEN_DEADLINES = `
   WHERE deleted_at IS NULL AND decision_due_on IS NOT NULL AND status IN ('submitted', 'pending')
 
   UNION ALL
-  SELECT 'appeal_deadline', 'denial', denial.id, denial.appeal_deadline,
+  SELECT 'appeal_deadline', 'denial', denials.id, denials.appeal_deadline,
     request.id, request.treatment_id, NULL, 0
-  FROM denials denial JOIN requests request ON request.id = denial.request_id
-  WHERE denial.deleted_at IS NULL AND denial.appeal_deadline IS NOT NULL
-    AND denial.appeal_waived_at IS NULL AND request.status <> 'withdrawn'
-    AND NOT EXISTS (
-      SELECT 1 FROM ${LIVE_STATUS_CHANGES} approval
-      WHERE approval.request_id = request.id AND approval.status = 'approved'
-        AND approval.changed_on >= denial.decided_on)
+  FROM denials JOIN requests request ON request.id = denials.request_id
+  WHERE denials.deleted_at IS NULL AND denials.appeal_deadline IS NOT NULL
+    AND denials.appeal_waived_at IS NULL AND request.status <> 'withdrawn'
+    AND NOT ${IS_APPROVED_AFTER_DENIAL}
     AND NOT EXISTS (
       SELECT 1 FROM cases
       WHERE cases.request_id = request.id AND cases.deleted_at IS NULL AND cases.type = 'appeal'
         AND cases.outcome <> 'withdrawn' AND cases.filed_on <= (SELECT today FROM parameters)
-        AND denial.id = ${APPEALED_DENIAL_ID})
+        AND denials.id = ${APPEALED_DENIAL_ID})
 
   UNION ALL
   SELECT 'case_due', 'case', cases.id, cases.due_on,
@@ -46,9 +43,14 @@ const OPEN_DEADLINES = `
   FROM requests request
   WHERE deleted_at IS NULL AND status IN ('approved', 'partially_approved') AND approved_until >= (SELECT today FROM parameters)
     AND NOT EXISTS (
-      SELECT 1 FROM requests renewal
-      WHERE renewal.previous_request_id = request.id AND renewal.deleted_at IS NULL
-        AND renewal.status = 'approved')
+      -- A renewal that was denied or withdrawn can be renewed in turn.
+      WITH RECURSIVE renewals(id, status) AS (
+        SELECT request.id, NULL
+        UNION
+        SELECT renewal.id, renewal.status
+        FROM requests renewal JOIN renewals ON renewal.previous_request_id = renewals.id
+        WHERE renewal.deleted_at IS NULL AND renewal.id <> request.id)
+      SELECT 1 FROM renewals WHERE status = 'approved')
 `;
 
 type DeadlineRow = [

@@ -13,6 +13,7 @@ import type { StatusChange } from '@/domain/statusChange';
 import type { Treatment } from '@/domain/treatment';
 
 import { APPEALED_DENIAL_ID } from './appealedDenial';
+import { IS_APPROVED_AFTER_DENIAL } from './approvedDenial';
 import type { Session } from './database';
 import {
   attachments,
@@ -32,11 +33,15 @@ export interface ReportCase extends Case {
   references: ReferenceNumber[];
 }
 
+export interface ReportDenial extends Denial {
+  isApprovedLater: boolean;
+}
+
 /** Each list holds live records only, oldest first. */
 export interface ReportRequest extends AuthorizationRequest {
   treatment: Treatment;
   statusChanges: StatusChange[];
-  denials: Denial[];
+  denials: ReportDenial[];
   cases: ReportCase[];
   references: ReferenceNumber[];
 }
@@ -102,7 +107,10 @@ export async function listReportRequests(
     inArray(statusChanges.requestId, requestIds),
   ).orderBy(statusChanges.changedOn, statusChanges.createdAt);
   const denialRows = await orm
-    .select(omitSearchText(getTableColumns(denials)))
+    .select({
+      ...omitSearchText(getTableColumns(denials)),
+      isApprovedLater: sql.raw(IS_APPROVED_AFTER_DENIAL).mapWith(Boolean),
+    })
     .from(denials)
     .where(and(isNull(denials.deletedAt), inArray(denials.requestId, requestIds)))
     .orderBy(denials.decidedOn, denials.createdAt);

@@ -2,7 +2,7 @@ import type { Database } from '@/database/database';
 import { ALL_DATES, getYearPeriod } from '@/domain/report';
 
 import { addReportRecords, type ReportRecordIds } from '../../../../test/addReportRecords';
-import { addCase } from '../../../../test/builders';
+import { addCase, addDenial, addRequest, addTreatment } from '../../../../test/builders';
 import { createTestDatabase } from '../../../../test/createTestDatabase';
 import { getCounts, loadRecords } from '../../../../test/reportFigures';
 import { computeDenialPattern, countDenialResults } from './denialPattern';
@@ -70,6 +70,14 @@ test.each([
   ['an appeal to be filed tomorrow', { filedOn: '2027-01-12' }],
 ] as const)('does not count %s as an appeal', async (_description, fields) => {
   await addCase(database, ids.deniedId, fields);
+
+  expect((await listResults()).at(-1)).toBe('not_appealed');
+});
+
+test('does not count an approval earlier on the day of a denial as a later one', async () => {
+  const approval = { status: 'approved', changedOn: '2027-01-11' } as const;
+  const requestId = await addRequest(database, await addTreatment(database), approval);
+  await addDenial(database, requestId, { decidedOn: '2027-01-11' });
 
   expect((await listResults()).at(-1)).toBe('not_appealed');
 });

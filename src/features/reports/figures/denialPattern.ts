@@ -1,4 +1,4 @@
-import type { ReportRequest } from '@/database/reportRecords';
+import type { ReportDenial, ReportRequest } from '@/database/reportRecords';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Case } from '@/domain/case';
 import type { Denial } from '@/domain/denial';
@@ -28,23 +28,24 @@ export interface DenialEntry {
 
 const MAX_SHORT_PERIOD_MONTHS = 24;
 
-function getDenialResult(denial: Denial, request: ReportRequest, appeals: Case[]): DenialResult {
+function getDenialResult(denial: ReportDenial, appeals: Case[]): DenialResult {
   const outcomes = new Set(appeals.map((appeal) => appeal.outcome));
-  const isApprovedLater = request.statusChanges.some(
-    ({ status, changedOn }) => status === 'approved' && changedOn >= denial.decidedOn,
-  );
   if (outcomes.has('won')) return 'overturned';
-  if (isApprovedLater) return 'approved_later';
+  if (denial.isApprovedLater) return 'approved_later';
   if (outcomes.has('open')) return 'appeal_open';
   if (outcomes.has('lost')) return 'upheld';
   return outcomes.has('withdrawn') ? 'appeal_withdrawn' : 'not_appealed';
 }
 
-function createEntry(denial: Denial, request: ReportRequest, today: CalendarDate): DenialEntry {
+function createEntry(
+  denial: ReportDenial,
+  request: ReportRequest,
+  today: CalendarDate,
+): DenialEntry {
   const appeals = request.cases.filter(
     (record) => record.appealedDenialId === denial.id && isFiled(record, today),
   );
-  const result = getDenialResult(denial, request, appeals);
+  const result = getDenialResult(denial, appeals);
   return { denial, request, isAppealed: appeals.length > 0, result };
 }
 
