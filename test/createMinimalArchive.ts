@@ -62,3 +62,17 @@ export function createMinimalArchive(overrides: Partial<Record<Elements, object>
     ],
   };
 }
+
+/** Adds a reminder three days before the appeal deadline. */
+export function createArchiveWithReminder() {
+  const reminder = {
+    id: ARCHIVE_IDS.other,
+    ownerType: 'denial',
+    ownerId: ARCHIVE_IDS.denial,
+    dueOn: '2027-01-20',
+    leadDays: 3,
+    fireAt: '2027-01-17T14:00:00Z',
+    active: true,
+  };
+  return { ...createMinimalArchive(), reminders: [reminder] };
+}

@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { LONG_SAMPLE_IDS, SAMPLE_IDS } from '../../dev/samples/sampleIds';
-import { ARCHIVE_IDS, createMinimalArchive } from '../../test/createMinimalArchive';
+import {
+  ARCHIVE_IDS,
+  createArchiveWithReminder,
+  createMinimalArchive,
+} from '../../test/createMinimalArchive';
 import type { AppDriver } from '../support/AppDriver';
 import { defineScreens } from '../support/defineScreens';
 import { pressButton } from '../support/steps';
@@ -96,6 +100,12 @@ defineScreens('export', {
     });
     await pressButton(page, 'Import');
     await expect(page.getByRole('progressbar')).toBeVisible();
+  },
+  'import-summary-reminders-off': async ({ app, page }) => {
+    await app.open('/import');
+    await chooseImportFile(page, createArchiveWithReminder());
+    await pressButton(page, 'Import');
+    await expect(page.getByText('Reminders are off')).toBeVisible();
   },
   'import-summary': async ({ app, page }) => {
     await previewMerge(app, page);

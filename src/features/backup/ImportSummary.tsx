@@ -4,6 +4,8 @@ import FileX from 'lucide-react-native/icons/file-x';
 
 import type { OutcomeCounts } from '@/features/archive/planImport';
 import { navigateBack } from '@/features/common/navigateBack';
+import { ReminderProblemBanner } from '@/features/reminders/ReminderProblemBanner';
+import { useReminderOverview } from '@/features/reminders/reminderQueries';
 import { strings } from '@/i18n';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -22,6 +24,8 @@ interface Props {
 
 export function ImportSummary({ preview, counts }: Props) {
   const { file, missingFileCount, restorableFiles } = preview;
+  // The setting and the permission are not in the file, so a new phone has neither.
+  const reminderProblem = useReminderOverview().data?.problem;
   const title = file.backupIndex ? text.restoredTitle : text.importedTitle;
 
   return (
@@ -38,6 +42,7 @@ export function ImportSummary({ preview, counts }: Props) {
           message={text.missingFiles}
         />
       )}
+      {reminderProblem && <ReminderProblemBanner problem={reminderProblem} />}
       <OutcomeRows
         title={text.summarySection}
         labels={text.summaryOutcomes}

@@ -2,7 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addRecordTree } from '../../../test/addRecordTree';
 import { addTreatment } from '../../../test/builders';
-import { createMinimalArchive } from '../../../test/createMinimalArchive';
+import {
+  createArchiveWithReminder,
+  createMinimalArchive,
+} from '../../../test/createMinimalArchive';
 import { createTestApp, pressButton, renderApp, type TestApp } from '../../../test/renderApp';
 
 async function waitForSharedUri({ shareSheet }: TestApp): Promise<string> {
@@ -100,6 +103,15 @@ test('Import shows a failed write and lets the user try again', async () => {
   await pressButton('Import');
 
   expect(await screen.findByText('Import finished')).toBeOnTheScreen();
+});
+
+test('Import offers to turn on the reminders that it brought', async () => {
+  await chooseFile(await createTestApp(), JSON.stringify(createArchiveWithReminder()));
+  await screen.findByText('To add');
+
+  await pressButton('Import');
+
+  expect(await screen.findByRole('button', { name: 'Turn on reminders' })).toBeOnTheScreen();
 });
 
 test('leaving Import removes the copy of the picked file', async () => {

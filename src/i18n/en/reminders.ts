@@ -7,7 +7,7 @@ export const remindersStrings = {
   switchTitle: 'Deadline reminders',
   switchSubtitle: (time: string) => `Sent at ${time}`,
   listRowTitle: 'Your reminders',
-  reminderCount: (count: number) => (count === 0 ? 'None set' : `${count} set`),
+  reminderCount: (count: number) => (count === 0 ? 'None coming up' : `${count} coming up`),
 
   setReminder: 'Set reminder',
   setReminderFor: (deadline: string) => `Set reminder for ${deadline}`,
