@@ -1,7 +1,7 @@
 import { LONG_SAMPLE_IDS, SAMPLE_IDS } from '../../dev/samples/sampleIds';
 import { defineScreens } from '../support/defineScreens';
 import { PRO_SAMPLES } from '../support/samples';
-import { pressButton } from '../support/steps';
+import { chooseOption, pressButton } from '../support/steps';
 import { expect } from '../support/test';
 
 const NEW_CASE_PATH = `/case/new?requestId=${SAMPLE_IDS.adalimumabRequest}`;
@@ -35,6 +35,13 @@ defineScreens('cases', {
     await pressButton(page, /^First-level appeal/);
     await pressButton(page, 'Mark as filed');
     await expect(page.getByText(/no longer applies/)).toBeVisible();
+  },
+  'form-decided-without-filing': async ({ app, page }) => {
+    await app.open(NEW_CASE_PATH, PRO_SAMPLES);
+    await chooseOption(page, 'Lost');
+    await page
+      .getByText(/has no filed date/)
+      .evaluate((note) => note.scrollIntoView({ block: 'center' }));
   },
   'form-outcome': async ({ app, page }) => {
     await app.open(`/case/${SAMPLE_IDS.complaint}/outcome`, PRO_SAMPLES);

@@ -154,3 +154,10 @@ describe('expiry', () => {
     expect(await readStatus()).toBe('partially_approved');
   });
 });
+
+test('rejects Pending dated before the submission', async () => {
+  const { changeStatus } = await createRequestFixture();
+  await expect(changeStatus({ status: 'pending', changedOn: '2026-11-02' })).rejects.toMatchObject({
+    field: 'changedOn',
+  });
+});

@@ -54,6 +54,8 @@ export async function changeRequestStatus(
     const history = await listStatusChanges(session, requestId);
     const lastDenialChange = history.findLast(({ denialId }) => denialId !== null);
     assertOnOrAfter('changedOn', changedOn, lastDenialChange?.changedOn ?? request.submittedOn);
+  } else if (status === 'pending') {
+    assertOnOrAfter('changedOn', changedOn, request.submittedOn);
   }
 
   await appendStatusChange(session, { requestId, status, changedOn, denialId: null });

@@ -1,5 +1,6 @@
 import { type Case, caseSchema } from './case';
 import { getCaseNextStep, suggestAppealLevel } from './caseNextStep';
+import type { Denial } from './denial';
 
 const REQUEST_ID = '00000000-0000-4000-8000-000000000001';
 const EARLIER = '2027-01-04T15:00:00.000Z';
@@ -52,6 +53,13 @@ describe('getCaseNextStep', () => {
     const laterAppeal = buildCase({ id: 'second', outcome: 'withdrawn', createdAt: LATER });
 
     expect(getCaseNextStep(lostAppeal, [laterAppeal, lostAppeal], 'denied')).not.toBeNull();
+  });
+
+  test('a case that was won before the latest denial has no next step', () => {
+    const appeal = buildCase({ outcome: 'won', decidedOn: '2026-11-01' });
+    const denial = { decidedOn: '2027-01-05' } as Denial;
+
+    expect(getCaseNextStep(appeal, [appeal], 'denied', denial)).toBeNull();
   });
 
   test('a lost complaint has no next step', () => {

@@ -1,4 +1,5 @@
 import type { Case, CaseFields, CaseLevel } from './case';
+import type { Denial } from './denial';
 import { isTransitionAllowed, type RequestStatus } from './requestStatus';
 
 const NEXT_LEVELS: Record<CaseLevel, CaseLevel> = {
@@ -33,15 +34,22 @@ function isLaterAppeal(other: Case, appeal: Case): boolean {
   );
 }
 
+/** False for a case that was won before `latestDenial`, which it therefore does not overturn. */
+export function isCurrentWin(caseRecord: Case, latestDenial: Denial | undefined): boolean {
+  const { outcome, decidedOn } = caseRecord;
+  return outcome === 'won' && !(decidedOn && latestDenial && decidedOn < latestDenial.decidedOn);
+}
+
 /** Returns what the outcome of `caseRecord` leaves to do. `cases` are those of its request. */
 export function getCaseNextStep(
   caseRecord: Case,
   cases: readonly Case[],
   requestStatus: RequestStatus,
+  latestDenial?: Denial,
 ): CaseNextStep | null {
   // An approved, expired or withdrawn request has nothing left to contest.
   if (!isTransitionAllowed(requestStatus, 'approved')) return null;
-  if (caseRecord.outcome === 'won') return { kind: 'approve_request' };
+  if (isCurrentWin(caseRecord, latestDenial)) return { kind: 'approve_request' };
 
   const isLostAppeal = caseRecord.type === 'appeal' && caseRecord.outcome === 'lost';
   if (!isLostAppeal || cases.some((other) => isLaterAppeal(other, caseRecord))) return null;

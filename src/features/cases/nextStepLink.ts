@@ -18,10 +18,11 @@ export interface NextStepLink {
 export function getNextStepLink({
   caseRecord,
   cases,
+  denials,
   request,
   recordedStatus,
 }: CaseDetail): NextStepLink | null {
-  const nextStep = getCaseNextStep(caseRecord, cases, recordedStatus);
+  const nextStep = getCaseNextStep(caseRecord, cases, recordedStatus, denials[0]);
   if (!nextStep) return null;
   if (nextStep.kind === 'approve_request') {
     return { ...strings.cases.approvalPrompt, href: `/request/${request.id}/status?to=approved` };

@@ -37,7 +37,10 @@ export function NewDenialScreen({ requestId }: { requestId: string }) {
           save={createDenial}
           onSaved={navigateBack}
         >
-          <DenialFields request={request} isEarlierOffered={hasApprovalPeriod(request.status)} />
+          <DenialFields
+            request={request}
+            isEarlierOffered={hasApprovalPeriod(request.status) || request.status === 'withdrawn'}
+          />
         </RecordForm>
       )}
     </QueryScreen>

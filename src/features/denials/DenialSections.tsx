@@ -8,6 +8,7 @@ import { Section } from '@/ui/Section';
 
 import { DenialCard } from './DenialCard';
 import { DenialStatusBanner } from './DenialStatusBanner';
+import { isStatusOutdated } from './isStatusOutdated';
 import { useDeleteDenial } from './useDeleteDenial';
 
 const text = strings.denials;
@@ -32,7 +33,7 @@ export function DenialSections({ detail }: { detail: RequestDetail }) {
   }
   return (
     <>
-      {(isAwaitingDecision || request.status === 'draft') && (
+      {isStatusOutdated(detail, latestDenial) && (
         <DenialStatusBanner denial={latestDenial} status={request.status} />
       )}
       {denials.map((denial) => (

@@ -1,12 +1,14 @@
 import type { RequestDetail } from '@/database/requestDetail';
 import { undoLastStatusChange } from '@/database/requestStatus';
+import { describeStatusUndo } from '@/features/common/describeStatusUndo';
 import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
 import { useDeleteRecord } from '@/features/deletion/useDeleteRecord';
 import { strings } from '@/i18n';
 import { useConfirmationDialog } from '@/ui/ConfirmationProvider';
 
 /** Deleting the denial that set the request's status offers to undo that change. */
-export function useDeleteDenial({ request, history }: RequestDetail) {
+export function useDeleteDenial(detail: RequestDetail) {
+  const { request, history } = detail;
   const deleteRecord = useDeleteRecord();
   const confirm = useConfirmationDialog();
   const undoStatus = useDatabaseMutation((session) => undoLastStatusChange(session, request.id));
@@ -19,7 +21,7 @@ export function useDeleteDenial({ request, history }: RequestDetail) {
     const text = strings.denials.revertStatus;
     const isConfirmed = await confirm({
       title: text.title,
-      message: text.message(strings.labels.requestStatus[previousStatus]),
+      message: describeStatusUndo(detail, previousStatus),
       confirmLabel: text.confirm,
       cancelLabel: text.cancel,
     });

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 
 import type { RequestDetail } from '@/database/requestDetail';
 import { changeRequestStatus } from '@/database/requestStatus';
+import { isCurrentWin } from '@/domain/caseNextStep';
 import { isApprovalStatus, listNextStatuses, type RecordedStatus } from '@/domain/requestStatus';
 import { statusFormSchema, type StatusFormFields } from '@/domain/statusChange';
 import { ApprovalPeriodFields } from '@/features/common/form/ApprovalPeriodFields';
@@ -41,10 +42,10 @@ export function ChangeStatusScreen({ id, proposedStatus }: Props) {
 }
 
 /** Returns the date of the next status change if another field already holds it. */
-function findProposedDate({ request, appeals }: RequestDetail, proposedStatus?: string) {
+function findProposedDate({ request, denials, appeals }: RequestDetail, proposedStatus?: string) {
   if (request.status === 'draft') return request.submittedOn;
   if (proposedStatus !== 'approved') return null;
-  return appeals.find(({ outcome }) => outcome === 'won')?.decidedOn;
+  return appeals.find((appeal) => isCurrentWin(appeal, denials[0]))?.decidedOn;
 }
 
 function ChangeStatusForm({

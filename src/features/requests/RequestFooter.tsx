@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 
 import type { RequestDetail } from '@/database/requestDetail';
+import { isCurrentWin } from '@/domain/caseNextStep';
 import { hasApprovalPeriod } from '@/domain/requestStatus';
 import { useCapGuard } from '@/features/pro/useCapGuard';
 import { strings } from '@/i18n';
@@ -34,7 +35,7 @@ function NextStepButton({
   const openWithinCap = useCapGuard();
   const { id, status } = request;
   const openAppeal = appeals.find(({ outcome }) => outcome === 'open');
-  const isAppealWon = appeals.some(({ outcome }) => outcome === 'won');
+  const isAppealWon = appeals.some((appeal) => isCurrentWin(appeal, denials[0]));
 
   if (status === 'denied' && denials.length === 0) {
     return (

@@ -1,7 +1,8 @@
 import type { RequestDetail } from '@/database/requestDetail';
 import { undoLastStatusChange } from '@/database/requestStatus';
 import { addCalendarDays } from '@/domain/calendarDate';
-import { isApprovalStatus, type RequestStatus } from '@/domain/requestStatus';
+import type { RecordedStatus, RequestStatus } from '@/domain/requestStatus';
+import { describeStatusUndo } from '@/features/common/describeStatusUndo';
 import { useDatabaseMutation } from '@/features/common/useDatabaseMutation';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
@@ -22,20 +23,14 @@ export function StatusHistory({
   detail: RequestDetail;
   onUndone: () => void;
 }) {
-  const { request, recordedStatus, history } = detail;
+  const { request, history } = detail;
   const confirm = useConfirmationDialog();
   const showSnackbar = useSnackbar();
   const undo = useDatabaseMutation((session) => undoLastStatusChange(session, request.id));
   const previousStatus = history.at(-2)?.status;
 
-  async function undoAfterConfirmation(status: RequestStatus): Promise<void> {
-    const label = strings.labels.requestStatus[status];
-    // A request stores one approval period, so the overturn replaced that of the partial approval.
-    const isPeriodKept = isApprovalStatus(status) && isApprovalStatus(recordedStatus);
-    const message =
-      isPeriodKept && request.approvedUntil
-        ? text.undoMessageWithPeriod(label, formatDate(request.approvedUntil))
-        : text.undoMessage(label);
+  async function undoAfterConfirmation(status: RecordedStatus): Promise<void> {
+    const message = describeStatusUndo(detail, status);
     if (!(await confirm({ title: text.undoTitle, message, confirmLabel: strings.common.undo })))
       return;
     undo.mutate(undefined, {

@@ -23,6 +23,13 @@ test('a denied request shows that no appeal is filed', async () => {
   ]);
 });
 
+test('a lost appeal without a filed date shows the date of its decision', async () => {
+  const fixture = await createRequestFixture();
+  await addDenial(fixture.database, fixture.requestId);
+  await addCase(fixture.database, fixture.requestId, { outcome: 'lost', decidedOn: '2026-12-10' });
+  expect(await readSteps(fixture)).toEqual(['Submitted Nov 3', 'Denied Nov 12', 'Appeal Dec 10']);
+});
+
 test('a submission without a date does not show the day on which it was entered', async () => {
   const fixture = await createRequestFixture({ submittedOn: null });
   expect(await readSteps(fixture)).toEqual(['Submitted No date', 'Decision Not yet']);

@@ -47,10 +47,11 @@ function listPastSteps({ request, history, appeals }: RequestDetail): PastStep[]
     steps.unshift({ label: statusLabels.submitted, date: request.submittedOn, marker: 'primary' });
   }
 
-  const filingDates = appeals.flatMap(({ filedOn, outcome }) =>
-    filedOn && outcome !== 'withdrawn' ? filedOn : [],
+  // A decided appeal was filed even if that date is missing.
+  const appealDates = appeals.flatMap(({ filedOn, decidedOn, outcome }) =>
+    outcome === 'withdrawn' ? [] : (filedOn ?? decidedOn ?? []),
   );
-  for (const date of filingDates.sort()) {
+  for (const date of appealDates.sort()) {
     // On the same day, an appeal follows a denial and precedes the approval that it won.
     const index = steps.findLastIndex(
       (step) => !step.date || (step.marker === 'success' ? step.date < date : step.date <= date),

@@ -4,7 +4,7 @@ import { getRequestDetail } from '@/database/requestDetail';
 import { changeRequestStatus, undoLastStatusChange } from '@/database/requestStatus';
 import type { RequestFormFields } from '@/domain/request';
 
-import { addDenial, addRequest, addTreatment } from '../../../test/builders';
+import { addCase, addDenial, addRequest, addTreatment } from '../../../test/builders';
 import {
   chooseOption,
   createTestApp,
@@ -27,6 +27,64 @@ test('a denial whose status change was undone can set the status again', async (
   await renderApp(app, `/request/${requestId}`);
   await pressButton('Set the status to Denied');
   await waitFor(async () => expect((await readDetail()).request.status).toBe('denied'));
+});
+
+test('a denial whose change was undone can set an approved request to denied again', async () => {
+  const { app, requestId, readDetail } = await createRequestApp({ status: 'approved' });
+  await addDenial(app.database, requestId, { decidedOn: '2027-01-05' });
+  await app.database.write((session) => undoLastStatusChange(session, requestId));
+  await renderApp(app, `/request/${requestId}`);
+  await pressButton('Set the status to Denied');
+  await waitFor(async () => expect((await readDetail()).request.status).toBe('denied'));
+});
+
+test('a denial before the approval does not question the status', async () => {
+  const approval = { status: 'approved', changedOn: '2026-12-01' } as const;
+  const { app, requestId } = await createRequestApp(approval);
+  await addDenial(app.database, requestId, { isEarlier: true });
+  await renderApp(app, `/request/${requestId}`);
+  await screen.findByRole('button', { name: 'Edit denial' });
+  expect(screen.queryByRole('button', { name: 'Set the status to Denied' })).toBeNull();
+});
+
+test('setting the status of a partial denial again asks for its approval period', async () => {
+  const { app, requestId } = await createRequestApp();
+  await addDenial(app.database, requestId, { isPartial: true, approvedUntil: '2027-02-20' });
+  await app.database.write((session) => undoLastStatusChange(session, requestId));
+  await renderApp(app, `/request/${requestId}`);
+  await pressButton('Set the status to Partially approved');
+  expect(await screen.findByLabelText('Approved through')).toBeVisible();
+});
+
+test('deleting a partial denial says that undoing its change removes the approval', async () => {
+  const { app, requestId } = await createRequestApp();
+  await addDenial(app.database, requestId, { isPartial: true, approvedUntil: '2027-02-20' });
+  await renderApp(app, `/request/${requestId}`);
+  await pressButton('More denial actions');
+  await pressButton('Delete denial');
+  expect(await screen.findByText(/the approval through Feb 20, 2027 is removed/)).toBeVisible();
+});
+
+test('an earlier denial can be added to a withdrawn request', async () => {
+  const { app, requestId } = await createRequestApp({ status: 'withdrawn' });
+  await renderApp(app, `/denial/new?requestId=${requestId}`);
+  expect(await screen.findByRole('switch', { name: /This is an earlier denial/ })).toBeVisible();
+});
+
+test('a request that is denied again after a won appeal offers a new appeal', async () => {
+  const { app, requestId } = await createRequestApp();
+  const denialId = await addDenial(app.database, requestId);
+  await addCase(app.database, requestId, { denialId, outcome: 'won', decidedOn: '2026-12-01' });
+  await addDenial(app.database, requestId, { decidedOn: '2027-01-05' });
+  await renderApp(app, `/request/${requestId}`);
+  expect(await screen.findByRole('button', { name: 'Add appeal' })).toBeVisible();
+});
+
+test('a decided appeal without a filed date says that its deadline stays open', async () => {
+  const { app, requestId } = await createRequestApp({ status: 'denied' });
+  await renderApp(app, `/case/new?requestId=${requestId}&type=appeal`);
+  await chooseOption('Lost');
+  expect(await screen.findByText(/appeal deadline stays open/)).toBeVisible();
 });
 
 test('the edit form corrects the decision date of an approval', async () => {

@@ -23,6 +23,8 @@ export const casesStrings = {
     addTitle: 'Add case',
     editTitle: 'Edit case',
     save: 'Save case',
+    filedOnMissing:
+      'This appeal has no filed date. Its appeal deadline stays open until you add one.',
     filedOnHint: 'Leave empty until it has been sent.',
     deliveryMethodPlaceholder: 'Fax, certified mail, portal',
     answerDueHint: (date: string) =>

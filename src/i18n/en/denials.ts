@@ -23,8 +23,6 @@ export const denialsStrings = {
   },
   revertStatus: {
     title: 'Undo the status change too?',
-    message: (status: string) =>
-      `This denial set the request's status. It can go back to ${status}.`,
     confirm: 'Undo the change',
     cancel: 'Keep the status',
   },

@@ -64,6 +64,10 @@ export const requestsStrings = {
     undoMessage: (status: string) => `The status goes back to ${status}.`,
     undoMessageWithPeriod: (status: string, date: string) =>
       `The status goes back to ${status}. It will still show as approved through ${date}, so check that date afterwards.`,
+    undoMessageWithoutPeriod: (status: string, date: string) =>
+      `The status goes back to ${status}, and the approval through ${date} is removed.`,
+    undoMessageSameStatus: (status: string) =>
+      `The change leaves the history, and the status stays ${status}.`,
     undone: 'Status change undone',
     noneLeftTitle: 'This request was withdrawn',
     noneLeftMessage: 'A withdrawn request has no next status.',
