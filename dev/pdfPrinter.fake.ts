@@ -5,7 +5,7 @@ import { BORDERLESS_LETTER_LAYOUT, type PageLayout, type PdfPrinter } from '@/se
 
 import { createModeControl, type ModeControl } from './modeControl';
 
-export interface FakePdfPrinter extends PdfPrinter, ModeControl<'succeed' | 'fail'> {
+export interface FakePdfPrinter extends PdfPrinter, ModeControl<'succeed' | 'fail' | 'stall'> {
   readonly printedHtml: string[];
 }
 
@@ -39,7 +39,7 @@ export function createFakePdfPrinter(
   fileStore: FileStore,
   renderPages: PageRenderer = extractFirstImage,
 ): FakePdfPrinter {
-  const modeControl = createModeControl(['succeed', 'fail']);
+  const modeControl = createModeControl(['succeed', 'fail', 'stall']);
   const printedHtml: string[] = [];
 
   return {
@@ -47,6 +47,7 @@ export function createFakePdfPrinter(
     printedHtml,
     async printHtml(html, layout = BORDERLESS_LETTER_LAYOUT) {
       if (modeControl.getMode() === 'fail') throw new Error('The PDF printer is in mode "fail".');
+      if (modeControl.getMode() === 'stall') await new Promise(() => undefined);
       printedHtml.push(html);
       const uri = fileStore.createTemporaryUri('print.pdf');
       await fileStore.write(uri, await createImagePdf(await renderPages(html, layout), layout));

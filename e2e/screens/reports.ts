@@ -91,6 +91,11 @@ defineScreens('reports', {
     await page.getByRole('button', { name: 'Share PDF' }).click();
     await waitForText(page, 'Share anyway');
   },
+  async 'preview-printing'({ app, page }) {
+    await app.open('/reports/denial_pattern', { ...SAMPLES, modes: { pdfPrinter: 'stall' } });
+    await pressPreview(page);
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeVisible();
+  },
   async 'preview-error'({ app, page }) {
     await app.open('/reports/denial_pattern', { ...SAMPLES, modes: { pdfPrinter: 'fail' } });
     await pressPreview(page);

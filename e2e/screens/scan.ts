@@ -39,6 +39,12 @@ defineScreens('scan', {
     await pressButton(page, 'Save as PDF');
     await expect(page.getByText('The scan was not saved')).toBeVisible();
   },
+  saving: async ({ app, page }) => {
+    await openReview(app, page, 2);
+    await app.setMode('pdfPrinter', 'stall');
+    await pressButton(page, 'Save as PDF');
+    await expect(page.getByRole('progressbar')).toBeVisible();
+  },
   crop: async ({ app, page }) => {
     await openReview(app, page, 1);
     await pressButton(page, 'Crop');
