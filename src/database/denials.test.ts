@@ -41,6 +41,23 @@ test('a request entered as denied and its denial are one history entry', async (
   expect(await readHistory()).toEqual([['denied', '2026-11-12']]);
 });
 
+test('a partial denial keeps an earlier partial approval in the history', async () => {
+  const approval = { status: 'partially_approved', changedOn: '2026-11-20' } as const;
+  const { database, requestId, readHistory } = await createRequestFixture(approval);
+  await addDenial(database, requestId, { decidedOn: '2027-01-05', isPartial: true });
+  expect(await readHistory()).toEqual([
+    ['partially_approved', '2026-11-20'],
+    ['partially_approved', '2027-01-05'],
+  ]);
+});
+
+test('a partial approval and its denial of the same day are one history entry', async () => {
+  const approval = { status: 'partially_approved', changedOn: '2026-11-20' } as const;
+  const { database, requestId, readHistory } = await createRequestFixture(approval);
+  await addDenial(database, requestId, { decidedOn: '2026-11-20', isPartial: true });
+  expect(await readHistory()).toEqual([['partially_approved', '2026-11-20']]);
+});
+
 test('a denial before the submission is rejected', async () => {
   const { database, requestId } = await createRequestFixture();
   await expect(addDenial(database, requestId, { decidedOn: '2026-11-02' })).rejects.toMatchObject({

@@ -39,8 +39,10 @@ export async function applyDenialStatus(
   if (lastChange?.denialId === denialId) return;
   const lastDenial =
     lastChange?.denialId && (await findRecord(session, 'denial', lastChange.denialId));
+  // A partial approval has its own decision date, so a later denial is a further decision.
+  const isSameApproval = lastChange?.status === status && denial.decidedOn <= lastChange.changedOn;
 
-  if (!lastDenial && (lastChange?.status === 'denied' || lastChange?.status === status)) {
+  if (!lastDenial && (lastChange?.status === 'denied' || isSameApproval)) {
     // The status was entered before its denial. They are one event.
     await updateStatusChange(session, lastChange, change);
   } else if (lastChange?.status === 'denied' && denial.decidedOn < lastChange.changedOn) {
