@@ -97,6 +97,17 @@ test('moving a request to another treatment moves its communications', async () 
   expect(communication.treatmentId).toBe(otherTreatmentId);
 });
 
+test('moving a request does not count as an edit of its communications', async () => {
+  const { clock, database, treatmentId, requestId, editRequest } = await createRequestFixture();
+  const communicationId = await addCommunication(database, treatmentId, { requestId });
+  clock.advanceBy(60_000);
+  await editRequest({ treatmentId: await addTreatment(database, { name: 'Lumbar MRI' }) });
+  const communication = await database.read((session) =>
+    getRecord(session, 'communication', communicationId),
+  );
+  expect(communication.updatedAt).toBe(communication.createdAt);
+});
+
 test("plan details come from the same patient's last request", async () => {
   const { database } = await createRequestFixture({ memberId: 'XH 4410 2298' });
   const treatmentId = await addTreatment(database, { name: 'Lumbar MRI' });

@@ -128,9 +128,10 @@ async function moveApprovalDate(session: Session, requestId: string, fields: Req
 
 async function moveCommunications(session: Session, requestId: string, treatmentId: string) {
   // Deleted communications move too, so that a restored one agrees with its request.
+  // `updatedAt` stays, so that a merge keeps another phone's edit. Import repeats the move.
   await session.orm
     .update(communications)
-    .set({ treatmentId, updatedAt: session.now })
+    .set({ treatmentId })
     .where(eq(communications.requestId, requestId));
 }
 
