@@ -111,6 +111,7 @@ export const reportTextStrings = {
     requiredFor: 'Required for',
     start: 'Start',
     end: 'End',
+    notStarted: 'Not started',
     plannedEnd: (date: string) => `Planned end ${date}`,
     length: 'Length',
     weeks: (weekCount: number, dayCount: number) =>

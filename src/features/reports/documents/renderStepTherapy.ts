@@ -34,7 +34,8 @@ function renderEnd({ isOngoing, record: { trialEnd } }: Trial): Content {
   ];
 }
 
-function renderLength({ dayCount }: Trial): Content {
+function renderLength({ dayCount, isPlanned }: Trial): Content {
+  if (isPlanned) return stepTherapy.notStarted;
   if (dayCount === null) return EMPTY_CELL;
   const weeks = dayCount >= 7 && stepTherapy.weeks(Math.floor(dayCount / 7), dayCount % 7);
   return [text.days(dayCount), renderDetail(weeks)];

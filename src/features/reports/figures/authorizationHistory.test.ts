@@ -2,7 +2,7 @@ import type { Database } from '@/database/database';
 import { ALL_DATES, getYearPeriod } from '@/domain/report';
 
 import { addReportRecords, type ReportRecordIds } from '../../../../test/addReportRecords';
-import { addRequest } from '../../../../test/builders';
+import { addDenial, addRequest } from '../../../../test/builders';
 import { createTestDatabase } from '../../../../test/createTestDatabase';
 import { loadRecords } from '../../../../test/reportFigures';
 import { computeAuthorizationHistory } from './authorizationHistory';
@@ -100,6 +100,29 @@ describe('after an approval that ended on 2026-09-30', () => {
     await addRequest(database, ids.imagingId, LATER_APPROVAL);
 
     expect(await findGap(deniedId)).toMatchObject({ dayCount: 10, isOpen: false });
+  });
+
+  test('ends the gap at a renewal that was denied after its approval', async () => {
+    const requestId = await addRequest(database, ids.imagingId, {
+      previousRequestId,
+      ...LATER_APPROVAL,
+    });
+    await addDenial(database, requestId, { decidedOn: '2027-01-05' });
+
+    expect(await findGap(requestId)).toMatchObject({ dayCount: 10, isOpen: false });
+  });
+
+  test('finds the gap of an approval that renews a withdrawn renewal', async () => {
+    const withdrawnId = await addRequest(database, ids.imagingId, {
+      previousRequestId,
+      status: 'withdrawn',
+    });
+    const requestId = await addRequest(database, ids.imagingId, {
+      previousRequestId: withdrawnId,
+      ...LATER_APPROVAL,
+    });
+
+    expect(await findGap(requestId)).toMatchObject({ dayCount: 10, isOpen: false });
   });
 
   test('has no gap for a draft that was added after the approved renewal', async () => {

@@ -30,17 +30,38 @@ export interface HistoryEntry {
   gap: RenewalGap | null;
 }
 
+/** Also true for a request that was denied or withdrawn after its approval. */
+function wasApproved({ statusChanges }: ReportRequest): boolean {
+  return statusChanges.some(({ status }) => isApprovalStatus(status));
+}
+
+/** Returns the request that `request` renews, skipping earlier attempts that were never approved. */
+function findRenewedRequest(request: ReportRequest, requestsById: Map<string, ReportRequest>) {
+  const getPrevious = ({ previousRequestId }: ReportRequest) =>
+    requestsById.get(previousRequestId ?? '');
+  // Imported links can form a cycle.
+  const visited = new Set([request]);
+  let previous = getPrevious(request);
+  while (previous && !visited.has(previous)) {
+    if (wasApproved(previous)) return previous;
+    visited.add(previous);
+    previous = getPrevious(previous);
+  }
+  return getPrevious(request) ?? null;
+}
+
 /** The approval that follows `previous` need not be its renewal: a new attempt may have won it. */
 function findNextApproval(
   previous: ReportRequest,
   lastDay: CalendarDate,
   requests: ReportRequest[],
 ) {
-  const laterApprovals = requests.filter(
-    ({ status, previousRequestId, approvedFrom, approvedUntil }) =>
-      hasApprovalPeriod(status) &&
-      (previousRequestId === previous.id || (approvedUntil ?? approvedFrom ?? '') > lastDay),
-  );
+  const laterApprovals = requests
+    .filter(wasApproved)
+    .filter(
+      ({ previousRequestId, approvedFrom, approvedUntil }) =>
+        previousRequestId === previous.id || (approvedUntil ?? approvedFrom ?? '') > lastDay,
+    );
   return sortByDate(laterApprovals, ({ approvedFrom }) => approvedFrom ?? '')[0];
 }
 
@@ -67,10 +88,7 @@ function findGapAfter(
 
 /** Of several attempts at one renewal, only one reports the gap, so that its days count once. */
 function findReportingRenewal(attempts: ReportRequest[]) {
-  return (
-    attempts.find(({ status }) => hasApprovalPeriod(status)) ??
-    attempts.findLast(({ status }) => status !== 'withdrawn')
-  );
+  return attempts.find(wasApproved) ?? attempts.findLast(({ status }) => status !== 'withdrawn');
 }
 
 /** `allRequests` includes those outside the period, because a renewal refers back to them. */
@@ -80,14 +98,16 @@ export function computeAuthorizationHistory(
 ) {
   const requestsById = new Map(allRequests.map((request) => [request.id, request]));
   const requestsByTreatmentId = groupBy(allRequests, ({ treatmentId }) => treatmentId);
-  const renewalsByPreviousId = groupBy(allRequests, ({ previousRequestId }) => previousRequestId);
+  const attemptsByRenewedRequest = groupBy(allRequests, (request) =>
+    findRenewedRequest(request, requestsById),
+  );
   const requests = allRequests.filter((request) =>
     overlapsPeriod(period, getRequestDate(request, timeZone)),
   );
 
   const entries = requests.map((request): HistoryEntry => {
-    const previousRequest = requestsById.get(request.previousRequestId ?? '') ?? null;
-    const attempts = renewalsByPreviousId.get(request.previousRequestId) ?? [];
+    const previousRequest = findRenewedRequest(request, requestsById);
+    const attempts = attemptsByRenewedRequest.get(previousRequest) ?? [];
     const treatmentRequests = requestsByTreatmentId.get(request.treatmentId) ?? [];
     const gap =
       previousRequest && findReportingRenewal(attempts) === request

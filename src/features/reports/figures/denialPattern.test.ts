@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { changeRequestStatus } from '@/database/requestStatus';
 import { ALL_DATES, getYearPeriod } from '@/domain/report';
 
 import { addReportRecords, type ReportRecordIds } from '../../../../test/addReportRecords';
@@ -80,4 +81,24 @@ test('does not count an approval earlier on the day of a denial as a later one',
   await addDenial(database, requestId, { decidedOn: '2027-01-11' });
 
   expect((await listResults()).at(-1)).toBe('not_appealed');
+});
+
+test('keeps a denial upheld when the approval came from the appeal of a later denial', async () => {
+  const requestId = await addRequest(database, await addTreatment(database));
+  for (const [decidedOn, outcome] of [
+    ['2026-12-01', 'lost'],
+    ['2026-12-20', 'won'],
+  ] as const) {
+    const denialId = await addDenial(database, requestId, { decidedOn });
+    await addCase(database, requestId, { denialId, outcome });
+  }
+  const approval = {
+    status: 'approved',
+    changedOn: '2027-01-05',
+    approvedFrom: null,
+    approvedUntil: null,
+  } as const;
+  await database.write((session) => changeRequestStatus(session, requestId, approval));
+
+  expect((await listResults()).slice(-2)).toEqual(['upheld', 'overturned']);
 });

@@ -1,6 +1,7 @@
 import type { ReportDenial, ReportRequest } from '@/database/reportRecords';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Case } from '@/domain/case';
+import { isCurrentWin } from '@/domain/caseNextStep';
 import type { Denial } from '@/domain/denial';
 import { overlapsPeriod, type ReportPeriod } from '@/domain/report';
 
@@ -28,10 +29,18 @@ export interface DenialEntry {
 
 const MAX_SHORT_PERIOD_MONTHS = 24;
 
-function getDenialResult(denial: ReportDenial, appeals: Case[]): DenialResult {
+function getDenialResult(
+  denial: ReportDenial,
+  request: ReportRequest,
+  appeals: Case[],
+): DenialResult {
   const outcomes = new Set(appeals.map((appeal) => appeal.outcome));
   if (outcomes.has('won')) return 'overturned';
-  if (denial.isApprovedLater) return 'approved_later';
+  // The next level of an appeal can be linked to a later denial.
+  const isLaterAppealWon = request.cases.some(
+    (record) => record.type === 'appeal' && isCurrentWin(record, denial),
+  );
+  if (denial.isApprovedLater && !isLaterAppealWon) return 'approved_later';
   if (outcomes.has('open')) return 'appeal_open';
   if (outcomes.has('lost')) return 'upheld';
   return outcomes.has('withdrawn') ? 'appeal_withdrawn' : 'not_appealed';
@@ -45,7 +54,7 @@ function createEntry(
   const appeals = request.cases.filter(
     (record) => record.appealedDenialId === denial.id && isFiled(record, today),
   );
-  const result = getDenialResult(denial, appeals);
+  const result = getDenialResult(denial, request, appeals);
   return { denial, request, isAppealed: appeals.length > 0, result };
 }
 

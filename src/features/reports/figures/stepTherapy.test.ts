@@ -42,6 +42,17 @@ test('measures a trial with a planned end only to today', async () => {
   expect(await listLengths(ALL_DATES)).toContainEqual(['Naproxen', 10]);
 });
 
+test('gives no length to a trial that has not started', async () => {
+  await addCase(database, ids.deniedId, {
+    type: 'step_therapy',
+    stepDrug: 'Naproxen',
+    trialStart: '2027-02-01',
+    trialEnd: '2027-05-01',
+  });
+
+  expect(await listLengths(ALL_DATES)).toContainEqual(['Naproxen', null]);
+});
+
 test('gives no length to a closed trial without an end date', async () => {
   await addCase(database, ids.deniedId, {
     type: 'step_therapy',

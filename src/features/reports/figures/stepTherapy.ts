@@ -14,7 +14,9 @@ export interface Trial {
   lastDate: CalendarDate;
   /** Started, and either its end date is ahead or it has none and is still open. */
   isOngoing: boolean;
-  /** Null unless the start is known, and the end is known or the trial is ongoing. */
+  /** Its start date is ahead. */
+  isPlanned: boolean;
+  /** Null unless the trial has started, and the end is known or the trial is ongoing. */
   dayCount: number | null;
 }
 
@@ -25,8 +27,17 @@ function createTrial(record: ReportCase, request: ReportRequest, context: Report
   const isOngoing = hasStarted && (trialEnd ? trialEnd > today : outcome === 'open');
   const endDate = isOngoing ? today : trialEnd;
   const firstDate = trialStart ?? trialEnd ?? getCalendarDate(record.createdAt, timeZone);
-  const dayCount = trialStart && endDate ? countDaysBetween(trialStart, endDate) : null;
-  return { record, request, firstDate, lastDate: endDate ?? firstDate, isOngoing, dayCount };
+  const isPlanned = trialStart !== null && !hasStarted;
+  const dayCount = hasStarted && endDate ? countDaysBetween(trialStart, endDate) : null;
+  return {
+    record,
+    request,
+    firstDate,
+    lastDate: endDate ?? firstDate,
+    isOngoing,
+    isPlanned,
+    dayCount,
+  };
 }
 
 /** Returns the step therapy trials that overlap the period, earliest first. */
