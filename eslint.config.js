@@ -48,6 +48,7 @@ const restrictedGlobals = [
 ];
 
 const restrictedProperties = [
+  { property: 'localeCompare', message: 'It is slow in Hermes. Use compareNames.' },
   ...['downloadFileAsync', 'createDownloadTask', 'createUploadTask', 'upload'].map((property) => ({
     property,
     message: NETWORK_MESSAGE,
