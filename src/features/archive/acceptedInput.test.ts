@@ -1,6 +1,10 @@
 import { listOpenDeadlines } from '@/database/openDeadlines';
 
-import { ARCHIVE_IDS, createMinimalArchive } from '../../../test/createMinimalArchive';
+import {
+  ARCHIVE_IDS,
+  createArchiveWithReminder,
+  createMinimalArchive,
+} from '../../../test/createMinimalArchive';
 import { createTestDatabase } from '../../../test/createTestDatabase';
 import { createTransferFixture } from '../../../test/createTransferFixture';
 import { importArchiveText } from './importArchiveText';
@@ -74,17 +78,7 @@ test('skips and counts a deleted record and its children', async () => {
 });
 
 test('infers the deadline of a reminder from its owner', async () => {
-  const reminder = {
-    id: ARCHIVE_IDS.other,
-    ownerType: 'denial',
-    ownerId: ARCHIVE_IDS.denial,
-    dueOn: '2027-01-20',
-    leadDays: 3,
-    fireAt: '2027-01-17T14:00:00Z',
-    active: true,
-  };
-
-  const { reminders } = await importAndExport({ ...archive, reminders: [reminder] });
+  const { reminders } = await importAndExport(createArchiveWithReminder());
 
   expect(reminders).toMatchObject([{ deadlineKind: 'appeal_deadline' }]);
 });
