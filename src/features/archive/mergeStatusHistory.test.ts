@@ -157,6 +157,19 @@ test('a phone that chose Pending late gets the same history from the merged arch
   });
 });
 
+test('ordering an approval after a late Pending does not override its later undo', async () => {
+  const { earlier, later } = await createPhones(SUBMITTED_ARCHIVE);
+  await earlier.changeStatus('approved');
+  await later.changeStatus('pending');
+  await importPhone(earlier, later);
+  earlier.clock.advanceBy(1000);
+  await earlier.undoStatus();
+
+  await importPhone(earlier, later);
+
+  expect(await later.listStatuses()).toEqual(['submitted', 'pending']);
+});
+
 test('an older request that supplies the status counts as updated', async () => {
   const { earlier, later } = await createPhones();
   await earlier.changeStatus('approved');

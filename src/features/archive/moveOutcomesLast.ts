@@ -33,6 +33,8 @@ export function moveOutcomesLast(mergedHistory: History, sourceHistories: Histor
   let { createdAt } = lastChange;
   return outcomes.map((outcome) => {
     createdAt = getNextInstant(createdAt, createdAt);
-    return { ...outcome, createdAt, updatedAt: getNextInstant(outcome.updatedAt, createdAt) };
+    // One millisecond carries the order to the other phone, and an undo there still wins.
+    const updatedAt = getNextInstant(outcome.updatedAt, outcome.updatedAt);
+    return { ...outcome, createdAt, updatedAt };
   });
 }
