@@ -2,7 +2,7 @@ import { and, desc, eq, isNull, min } from 'drizzle-orm';
 
 import { type Denial, type DenialFormFields, getResultingStatus } from '@/domain/denial';
 import type { ApprovalPeriod } from '@/domain/request';
-import { isApprovalStatus } from '@/domain/requestStatus';
+import { hasApproval, isApprovalStatus } from '@/domain/requestStatus';
 import { assertOnOrAfter, assertOnOrBefore, FieldValidationError } from '@/domain/validation';
 
 import type { Session } from './database';
@@ -105,7 +105,7 @@ export async function updateDenial(
   await updateStatusChange(session, change, { status, changedOn: fields.decidedOn });
   if (change !== history.at(-1)) return;
 
-  const wasApprovedBefore = history.slice(0, -1).some(({ status }) => isApprovalStatus(status));
+  const wasApprovedBefore = hasApproval(history.slice(0, -1));
   const isPeriodObsolete = isApprovalStatus(change.status) && !wasApprovedBefore;
   await setRequestStatus(session, request, status, {
     ...(isPeriodObsolete && { approvedFrom: null, approvedUntil: null }),

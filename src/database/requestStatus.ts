@@ -4,6 +4,7 @@ import type { AuthorizationRequest, RequestFields } from '@/domain/request';
 import {
   applyExpiry,
   APPROVAL_STATUSES,
+  hasApproval,
   isApprovalStatus,
   isDecisionStatus,
   isTransitionAllowed,
@@ -73,7 +74,7 @@ export async function undoLastStatusChange(session: Session, requestId: string):
   const previousChange = history.at(-1);
   if (!lastChange || !previousChange) return;
 
-  const wasEverApproved = history.some(({ status }) => isApprovalStatus(status));
+  const wasEverApproved = hasApproval(history);
   // A merged history can hold one submission from each phone.
   const wasEverSubmitted = history.some(({ status }) => status === 'submitted');
   await updateStatusChange(session, lastChange, { undoneAt: session.now });

@@ -45,6 +45,16 @@ export function isDecisionStatus(status: RequestStatus): boolean {
   return DECISION_STATUSES.some((decisionStatus) => decisionStatus === status);
 }
 
+/** True for a decision or a withdrawal, from which no transition leads back to waiting. */
+export function isOutcomeStatus(status: RecordedStatus): boolean {
+  return isDecisionStatus(status) || status === 'withdrawn';
+}
+
+/** True if `history` has a full or partial approval, whatever followed it. */
+export function hasApproval(history: readonly { status: RecordedStatus }[]): boolean {
+  return history.some(({ status }) => isApprovalStatus(status));
+}
+
 /** True for a current or expired approval, the statuses that have an approval period. */
 export function hasApprovalPeriod(status: RequestStatus): boolean {
   return isApprovalStatus(status) || status === 'expired';

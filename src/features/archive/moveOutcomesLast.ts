@@ -1,15 +1,11 @@
 import type { ArchiveRecord } from '@/domain/archive';
 import { getNextInstant } from '@/domain/calendarDate';
-import { isDecisionStatus } from '@/domain/requestStatus';
+import { isOutcomeStatus } from '@/domain/requestStatus';
 import { isLiveChange } from '@/domain/statusChange';
 
 import { findLastChange } from './inferStatusChange';
 
 type History = readonly ArchiveRecord<'statusChanges'>[];
-
-function isOutcome({ status }: History[number]): boolean {
-  return isDecisionStatus(status) || status === 'withdrawn';
-}
 
 function hasChange(history: History, id: string): boolean {
   return history.some((change) => change.id === id);
@@ -22,11 +18,11 @@ function hasChange(history: History, id: string): boolean {
  */
 export function moveOutcomesLast(mergedHistory: History, sourceHistories: History[]): History {
   const lastChange = findLastChange(mergedHistory);
-  if (!lastChange || isOutcome(lastChange)) return [];
+  if (!lastChange || isOutcomeStatus(lastChange.status)) return [];
 
   const lastChangeSources = sourceHistories.filter((history) => hasChange(history, lastChange.id));
   const outcomes = mergedHistory
-    .filter((change) => isLiveChange(change) && isOutcome(change))
+    .filter((change) => isLiveChange(change) && isOutcomeStatus(change.status))
     .filter(({ id }) => !lastChangeSources.some((history) => hasChange(history, id)))
     .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 

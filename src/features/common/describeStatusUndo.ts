@@ -1,5 +1,5 @@
 import type { RequestDetail } from '@/database/requestDetail';
-import { isApprovalStatus, type RecordedStatus } from '@/domain/requestStatus';
+import { hasApproval, isApprovalStatus, type RecordedStatus } from '@/domain/requestStatus';
 import { strings } from '@/i18n';
 import { formatDate } from '@/i18n/formatDate';
 
@@ -15,7 +15,7 @@ export function describeStatusUndo(
     const endDate = formatDate(request.approvedUntil);
     // A request stores one approval period, so an overturn replaced that of the partial approval.
     if (isApprovalStatus(previousStatus)) return text.undoMessageWithPeriod(label, endDate);
-    const wasApprovedBefore = history.slice(0, -1).some(({ status }) => isApprovalStatus(status));
+    const wasApprovedBefore = hasApproval(history.slice(0, -1));
     if (!wasApprovedBefore) return text.undoMessageWithoutPeriod(label, endDate);
   }
   return previousStatus === recordedStatus

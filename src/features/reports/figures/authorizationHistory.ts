@@ -2,7 +2,7 @@ import type { ReportRequest } from '@/database/reportRecords';
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '@/domain/calendarDate';
 import { groupBy } from '@/domain/groupBy';
 import { overlapsPeriod } from '@/domain/report';
-import { hasApprovalPeriod, isApprovalStatus } from '@/domain/requestStatus';
+import { hasApproval, hasApprovalPeriod, isApprovalStatus } from '@/domain/requestStatus';
 
 import type { ReportContext } from './reportContext';
 import {
@@ -32,7 +32,7 @@ export interface HistoryEntry {
 
 /** Also true for a request that was denied or withdrawn after its approval. */
 function wasApproved({ statusChanges }: ReportRequest): boolean {
-  return statusChanges.some(({ status }) => isApprovalStatus(status));
+  return hasApproval(statusChanges);
 }
 
 /** Returns the request that `request` renews, skipping earlier attempts that were never approved. */
